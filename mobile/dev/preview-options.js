@@ -1,0 +1,12 @@
+const query = new URLSearchParams(window.location.search);
+const apiPort = query.get('apiPort') ?? process.env.EXPO_PUBLIC_API_PORT ?? 8000;
+
+const getList = (name) => query.get(name)?.split(',') ?? [];
+
+export const apiUrl = `http://${window.location.hostname}:${apiPort}`;
+
+/** `?denied=camera,location,photos,notifications,biometrics` simulates the user's refusal. */
+export const isDenied = (feature) => getList('denied').includes(feature);
+
+/** `?unavailable=camera,location,map,biometrics` simulates a device without the feature. */
+export const isUnavailable = (feature) => getList('unavailable').includes(feature);
