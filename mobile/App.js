@@ -1,0 +1,5 @@
+import { PlatformProvider } from './platform/platform-context';
+
+const App = ({ platform }) => <PlatformProvider platform={platform} />;
+
+export default App;

@@ -1,0 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const subscribeToConnectivity = (listener) => onlineManager.subscribe(listener);
+const getIsOnline = () => onlineManager.isOnline();
+
+export const useIsOnline = () => useSyncExternalStore(subscribeToConnectivity, getIsOnline);
