@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import IconButton from './icon-button';
+import Text from './text';
+import { SPACING } from '../../constants/theme';
+
+/** `right` is a short string, such as a step count, or icon buttons. */
+const Header = ({ title, onBack, onClose, right, color = 'text', children }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <IconButton icon="chevron-back" label={t('ui.back')} color={color} onPress={() => onBack()} />
+      )}
+      {onClose && (
+        <IconButton icon="close" label={t('ui.close')} color={color} onPress={() => onClose()} />
+      )}
+      <View style={[styles.title, !onBack && !onClose && styles.inset]}>
+        {title ? (
+          <Text role="heading" variant="heading" color={color} numberOfLines={2}>
+            {title}
+          </Text>
+        ) : (
+          children
+        )}
+      </View>
+      {typeof right === 'string' ? (
+        <Text variant="secondary" style={styles.inset}>
+          {right}
+        </Text>
+      ) : (
+        right
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', flexDirection: 'row', minHeight: 56, padding: SPACING.xs },
+  title: { flex: 1 },
+  inset: { paddingHorizontal: SPACING.md },
+});
+
+export default Header;

@@ -1,0 +1,11 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons';
+
+import { useTheme } from '../../hooks/use-theme';
+
+const Icon = ({ name, size = 20, color = 'text', style }) => {
+  const { colors } = useTheme();
+
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+};
+
+export default Icon;

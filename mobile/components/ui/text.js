@@ -1,0 +1,50 @@
+import { createContext, useContext } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import { detectScript } from './detect-script';
+import { FONT_FAMILIES } from '../../constants/fonts';
+import { TYPOGRAPHY } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
+
+const ETHIOPIC_LINE_HEIGHT_RATIO = 1.45;
+
+const ParentTypographyContext = createContext(TYPOGRAPHY.body);
+
+const getMetrics = ({ fontSize, lineHeight, letterSpacing }, script) =>
+  script === 'ethiopic'
+    ? { fontSize, lineHeight: Math.ceil(fontSize * ETHIOPIC_LINE_HEIGHT_RATIO) }
+    : { fontSize, lineHeight, letterSpacing };
+
+/** Android does not fall back between bundled fonts, so the content selects the family. */
+const Text = ({ variant, color, weight, align, style, children, ...textProps }) => {
+  const { colors } = useTheme();
+  const parentTypography = useContext(ParentTypographyContext);
+  const defaults = variant ? TYPOGRAPHY[variant] : parentTypography;
+  const typography = {
+    ...defaults,
+    color: color ?? defaults.color,
+    weight: weight ?? defaults.weight,
+  };
+  const script = detectScript(children);
+
+  return (
+    <ParentTypographyContext value={typography}>
+      <NativeText
+        style={[
+          getMetrics(typography, script),
+          {
+            color: colors[typography.color],
+            fontFamily: FONT_FAMILIES[script][typography.weight],
+            textAlign: align,
+          },
+          style,
+        ]}
+        {...textProps}
+      >
+        {children}
+      </NativeText>
+    </ParentTypographyContext>
+  );
+};
+
+export default Text;

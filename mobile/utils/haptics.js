@@ -1,0 +1,11 @@
+import * as Haptics from 'expo-haptics';
+
+export const playSelectionHaptic = () => Haptics.selectionAsync();
+
+export const playImpactHaptic = () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
+
+export const playSuccessHaptic = () =>
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+
+export const playErrorHaptic = () =>
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
