@@ -108,10 +108,17 @@ export const DURATIONS_MS = { short: 160, medium: 240, long: 800 };
 export const TYPOGRAPHY = {
   display: { fontSize: 34, lineHeight: 42, letterSpacing: -0.6, weight: 'bold', color: 'text' },
   title: { fontSize: 26, lineHeight: 32, letterSpacing: -0.5, weight: 'bold', color: 'text' },
-  subtitle: { fontSize: 20, lineHeight: 26, letterSpacing: -0.3, weight: 'semibold', color: 'text' },
+  subtitle: {
+    fontSize: 20,
+    lineHeight: 26,
+    letterSpacing: -0.3,
+    weight: 'semibold',
+    color: 'text',
+  },
   heading: { fontSize: 18, lineHeight: 24, letterSpacing: -0.2, weight: 'semibold', color: 'text' },
   body: { fontSize: 16, lineHeight: 23, weight: 'regular', color: 'text' },
   secondary: { fontSize: 14, lineHeight: 20, weight: 'regular', color: 'textSecondary' },
   label: { fontSize: 14, lineHeight: 20, weight: 'semibold', color: 'text' },
+  tag: { fontSize: 13, lineHeight: 19, weight: 'medium', color: 'text' },
   caption: { fontSize: 12, lineHeight: 17, weight: 'regular', color: 'textTertiary' },
 };

@@ -31,7 +31,9 @@ const Button = ({
   ...pressableProps
 }) => {
   const { colors } = useTheme();
-  const { background, foreground, border } = disabled ? getDisabledTokens(variant) : VARIANTS[variant];
+  const { background, foreground, border } = disabled
+    ? getDisabledTokens(variant)
+    : VARIANTS[variant];
 
   return (
     <Pressable

@@ -12,7 +12,12 @@ const Header = ({ title, onBack, onClose, right, color = 'text', children }) => 
   return (
     <View style={styles.header}>
       {onBack && (
-        <IconButton icon="chevron-back" label={t('ui.back')} color={color} onPress={() => onBack()} />
+        <IconButton
+          icon="chevron-back"
+          label={t('ui.back')}
+          color={color}
+          onPress={() => onBack()}
+        />
       )}
       {onClose && (
         <IconButton icon="close" label={t('ui.close')} color={color} onPress={() => onClose()} />

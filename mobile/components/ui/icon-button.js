@@ -11,7 +11,15 @@ const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary', iconSize: 22 },
 };
 
-const IconButton = ({ icon, label, variant = 'plain', color, disabled, style, ...pressableProps }) => {
+const IconButton = ({
+  icon,
+  label,
+  variant = 'plain',
+  color,
+  disabled,
+  style,
+  ...pressableProps
+}) => {
   const { colors } = useTheme();
   const { background, foreground, iconSize } = VARIANTS[variant];
 

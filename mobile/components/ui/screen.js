@@ -67,7 +67,11 @@ const Screen = ({
 
   if (!scrollable) {
     return (
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={rootStyle}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={rootStyle}
+      >
         <StatusArea color={topColor} />
         {header}
         <View style={[styles.fill, bodyStyle]}>{children}</View>

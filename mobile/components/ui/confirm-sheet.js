@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Banner from './banner';
+import Button from './button';
+import IconTile from './icon-tile';
+import Sheet from './sheet';
+import Text from './text';
+import { SPACING } from '../../constants/theme';
+import { getErrorMessage } from '../../utils/error-message';
+
+/** `message` states the consequence of confirming. The sheet cannot be closed while `pending`. */
+const ConfirmSheet = ({
+  visible,
+  onClose,
+  title,
+  message,
+  icon,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  destructive = false,
+  pending = false,
+  disabled = false,
+  error,
+  children,
+}) => {
+  const { t } = useTranslation();
+
+  const closeUnlessPending = () => {
+    if (!pending) onClose();
+  };
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={closeUnlessPending}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            loading={pending}
+            disabled={disabled}
+            onPress={() => onConfirm()}
+          />
+          <Button
+            label={cancelLabel ?? t('ui.cancel')}
+            variant="secondary"
+            disabled={pending}
+            onPress={closeUnlessPending}
+          />
+        </>
+      }
+    >
+      <View style={styles.summary}>
+        {icon && <IconTile icon={icon} tone={destructive ? 'danger' : 'primary'} size={56} />}
+        <Text role="heading" variant="subtitle" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </View>
+      {children}
+      {error && <Banner tone="danger" message={getErrorMessage(error, t)} />}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.md,
+  },
+});
+
+export default ConfirmSheet;

@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import Accessory from './accessory';
+import { detectScript } from './detect-script';
+import FieldMessage from './field-message';
+import { getFieldStyle } from './field-style';
+import Text from './text';
+import { FONT_FAMILIES } from '../../constants/fonts';
+import { SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
+
+// The server counts code points; TextInput's maxLength counts UTF-16 units and truncates a paste.
+const CharacterCounter = ({ text, limit }) => {
+  const codePointCount = [...text].length;
+
+  return (
+    <Text
+      variant="caption"
+      color={codePointCount > limit ? 'dangerText' : 'textTertiary'}
+      style={styles.counter}
+    >
+      {`${codePointCount}/${limit}`}
+    </Text>
+  );
+};
+
+const Input = ({
+  label,
+  hint,
+  error,
+  prefix,
+  suffix,
+  characterLimit,
+  value,
+  placeholder,
+  multiline = false,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...inputProps
+}) => {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const text = value ?? '';
+  const fontFamily = FONT_FAMILIES[detectScript(text || placeholder)].regular;
+
+  const handleFocus = (event) => {
+    setIsFocused(true);
+    onFocus?.(event);
+  };
+
+  const handleBlur = (event) => {
+    setIsFocused(false);
+    onBlur?.(event);
+  };
+
+  return (
+    <View style={[styles.field, style]}>
+      {label && <Text variant="label">{label}</Text>}
+      <View style={[styles.box, getFieldStyle(colors, { isFocused, isInvalid: Boolean(error) })]}>
+        <Accessory content={prefix} />
+        <TextInput
+          aria-label={label}
+          value={text}
+          placeholder={placeholder}
+          placeholderTextColor={colors.textTertiary}
+          cursorColor={colors.primary}
+          multiline={multiline}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[
+            styles.input,
+            multiline && styles.multiline,
+            { color: colors.text, fontFamily },
+            inputStyle,
+          ]}
+          {...inputProps}
+        />
+        <Accessory content={suffix} />
+      </View>
+      {Boolean(error || hint || characterLimit) && (
+        <View style={styles.messageRow}>
+          <FieldMessage error={error} hint={hint} />
+          {characterLimit && <CharacterCounter text={text} limit={characterLimit} />}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: 14 },
+  input: {
+    alignSelf: 'stretch',
+    flex: 1,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    minWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.md,
+  },
+  multiline: { minHeight: 116, textAlignVertical: 'top' },
+  messageRow: { flexDirection: 'row', gap: SPACING.md },
+  counter: { flexShrink: 0, marginLeft: 'auto' },
+});
+
+export default Input;

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import Icon from './icon';
+import IconTile from './icon-tile';
+import Pressable from './pressable';
+import Text from './text';
+import { SIZES, SPACING } from '../../constants/theme';
+
+const ListRow = ({
+  title,
+  subtitle,
+  icon,
+  tone = 'neutral',
+  leading,
+  value,
+  trailing,
+  destructive = false,
+  style,
+  ...containerProps
+}) => {
+  const isPressable = Boolean(containerProps.onPress);
+  const Container = isPressable ? Pressable : View;
+  const hasChevron = isPressable && trailing === undefined;
+
+  return (
+    <Container
+      style={[styles.row, containerProps.disabled && styles.disabled, style]}
+      {...containerProps}
+    >
+      {icon ? <IconTile icon={icon} tone={destructive ? 'danger' : tone} /> : leading}
+      <View style={styles.labels}>
+        <Text weight="semibold" color={destructive ? 'dangerText' : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </View>
+      {value ? (
+        <Text variant="secondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {hasChevron ? <Icon name="chevron-forward" size={18} color="textTertiary" /> : trailing}
+    </Container>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.md,
+    minHeight: SIZES.control,
+    paddingVertical: SPACING.md,
+  },
+  labels: { flex: 1 },
+  value: { maxWidth: '40%' },
+  disabled: { opacity: 0.5 },
+});
+
+export default ListRow;
