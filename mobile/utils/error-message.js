@@ -1,8 +1,14 @@
 /**
- * Returns the user text for an ApiError, or for a `{code, message}` from the chat socket. The
- * server's English `message` is used only for a `code` that this version of the app does not know.
+ * Returns the user text for `error`. The server's English `message` is used only for a `code`
+ * that this version of the app has no translation of.
  */
 export const getErrorMessage = (error, t) =>
-  t(`errors.${error.code}`, {
-    defaultValue: error.status ? error.message : t('errors.unknown'),
+  t(`errors.${error.code}`, { defaultValue: error.status ? error.message : t('errors.unknown') });
+
+/** Shows each of `error.fields` beside its input, through react-hook-form's `setError`. */
+export const setFieldErrors = (error, setError, t) => {
+  Object.entries(error.fields ?? {}).forEach(([name, code], index) => {
+    const message = t([`errors.${code}`, 'errors.invalid_value']);
+    setError(name, { type: code, message }, { shouldFocus: index === 0 });
   });
+};

@@ -1,10 +1,28 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
 
+import { mockApi } from './mock-api';
+import { clearCache } from '../../services/cache-persistence';
+import { queryClient } from '../../services/query-client';
+import { useAuthStore } from '../../stores/auth-store';
 import { usePreferencesStore } from '../../stores/preferences-store';
 
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, retry: false },
+  // A garbage collection timer would keep the Jest process running.
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+// React Query notifies components from a timer, which is outside the act() of a user event.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
 beforeEach(async () => {
+  mockApi.reset();
+  await clearCache();
   onlineManager.setOnline(true);
+  useAuthStore.setState(useAuthStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   await AsyncStorage.clear();
 });

@@ -1,0 +1,94 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { onlineManager } from '@tanstack/react-query';
+import { act, renderAsync, userEvent } from '@testing-library/react-native';
+
+import { createMe } from './factories';
+import { createFakePlatform } from './fake-platform';
+import AppProviders from '../../components/system/app-providers';
+import { navigationRef } from '../../navigation/navigation-ref';
+import { queryClient } from '../../services/query-client';
+import { ME_QUERY_KEY } from '../../services/session-service';
+import { configureTokenStorage } from '../../services/token-storage';
+import { useAuthStore } from '../../stores/auth-store';
+import { usePreferencesStore } from '../../stores/preferences-store';
+
+const STUBBED_ROUTE_NAMES = [
+  'BlockedUsers',
+  'Chat',
+  'Code',
+  'ConfirmAccount',
+  'DeleteAccount',
+  'HelpLines',
+  'Language',
+  'PostDetail',
+  'PostEditor',
+  'Previous',
+  'Privacy',
+  'ProfileDetail',
+  'ProfileEdit',
+  'Report',
+  'Review',
+  'SafetyTip',
+  'SafetyTips',
+  'Settings',
+  'SignIn',
+  'Tabs',
+  'UserReviews',
+  'Verification',
+];
+
+const Stack = createStackNavigator();
+
+const StubScreen = () => null;
+
+/** Renders `Screen` as the route `Subject`, above the route `Previous`. Other routes are stubs. */
+export const renderScreen = async (
+  Screen,
+  {
+    params,
+    me = createMe(),
+    language = 'en',
+    isOnline = true,
+    canGoBack = true,
+    platform = createFakePlatform(),
+  } = {},
+) => {
+  configureTokenStorage(platform.secureStore);
+  onlineManager.setOnline(isOnline);
+  usePreferencesStore.setState({ language });
+  if (me) {
+    useAuthStore.setState({ status: 'signedIn', token: 'test-token', userId: me.id });
+    queryClient.setQueryData(ME_QUERY_KEY, me);
+  }
+
+  const subjectRoute = { name: 'Subject', params };
+  const routes = canGoBack ? [{ name: 'Previous' }, subjectRoute] : [subjectRoute];
+
+  // As in the app, a screen of a signed-in user unmounts when the session ends.
+  const SubjectScreen = (props) => {
+    const isSignedIn = useAuthStore((state) => state.status === 'signedIn');
+    return me && !isSignedIn ? null : <Screen {...props} />;
+  };
+
+  await renderAsync(
+    <AppProviders platform={platform}>
+      <NavigationContainer ref={navigationRef} initialState={{ routes }}>
+        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+          <Stack.Screen name="Subject" component={SubjectScreen} />
+          {STUBBED_ROUTE_NAMES.map((name) => (
+            <Stack.Screen key={name} name={name} component={StubScreen} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </AppProviders>,
+  );
+  return { user: userEvent.setup(), platform };
+};
+
+export const getCurrentRoute = () => {
+  const { name, params } = navigationRef.getCurrentRoute();
+  return { name, params };
+};
+
+export const setOnline = (isOnline) => act(async () => onlineManager.setOnline(isOnline));

@@ -1,0 +1,18 @@
+import { useMe } from './use-me';
+import { useAuthStore } from '../stores/auth-store';
+import { usePreferencesStore } from '../stores/preferences-store';
+
+/** Returns a key of ROUTES_BY_STAGE. It derives from stored state, so onboarding resumes. */
+export const useNavigationStage = () => {
+  const language = usePreferencesStore((state) => state.language);
+  const status = useAuthStore((state) => state.status);
+  const isVerificationStepDone = useAuthStore((state) => state.isVerificationStepDone);
+  const { data: me } = useMe();
+
+  if (status === 'suspended') return 'suspended';
+  if (status === 'registering') return 'role';
+  if (status !== 'signedIn') return language ? 'signIn' : 'language';
+  if (!me) return 'accountLoading';
+  if (me.profile) return 'main';
+  return isVerificationStepDone ? 'profile' : 'verification';
+};

@@ -1,0 +1,38 @@
+import { apiClient } from './api-client';
+import { endSession } from './session-service';
+import { readUnrevokedTokens, writeUnrevokedTokens } from './token-storage';
+import { useAuthStore } from '../stores/auth-store';
+
+export const requestCode = async ({ phone, language }) =>
+  (await apiClient.post('/auth/request-code', { phone, language })).data;
+
+export const verifyCode = async ({ phone, code, idNumber, detachAccount }) =>
+  (await apiClient.post('/auth/verify', { phone, code, idNumber, detachAccount })).data;
+
+/** Returns whether the server has stopped accepting `token`. */
+const revokeToken = async (token) => {
+  try {
+    await apiClient.post('/auth/sign-out', null, { headers: { Authorization: `Bearer ${token}` } });
+    return true;
+  } catch (error) {
+    return error.status === 401 || error.status === 403;
+  }
+};
+
+/** Revokes the tokens of earlier sign-outs, which also stops their push notifications. */
+export const revokeSignedOutTokens = async () => {
+  for (const token of await readUnrevokedTokens()) {
+    if (await revokeToken(token)) {
+      const tokens = await readUnrevokedTokens();
+      await writeUnrevokedTokens(tokens.filter((otherToken) => otherToken !== token));
+    }
+  }
+};
+
+/** Signs out at once. Offline, the token is revoked when the network returns. */
+export const signOut = async () => {
+  const { token } = useAuthStore.getState();
+  await writeUnrevokedTokens([...(await readUnrevokedTokens()), token]);
+  await endSession();
+  revokeSignedOutTokens();
+};

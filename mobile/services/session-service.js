@@ -1,0 +1,52 @@
+import { Image } from 'expo-image';
+
+import { clearCache, startCachePersistence } from './cache-persistence';
+import { queryClient } from './query-client';
+import { deleteToken, readToken, writeToken } from './token-storage';
+import { useAuthStore } from '../stores/auth-store';
+
+export const ME_QUERY_KEY = ['me'];
+
+/** Deletes everything that belongs to one user, because phones are often shared. */
+const clearUserData = async () => {
+  await clearCache();
+  await Image.clearDiskCache();
+};
+
+/** Starts a session from a sign-in result. A null `user` means that `token` is for registration. */
+export const startSession = async ({ token, user }) => {
+  await clearUserData();
+  await writeToken(token);
+  if (!user) {
+    useAuthStore.setState({ status: 'registering', token });
+    return;
+  }
+
+  await startCachePersistence(user.id);
+  queryClient.setQueryData(ME_QUERY_KEY, user);
+  useAuthStore.setState({
+    status: 'signedIn',
+    token,
+    userId: user.id,
+    isVerificationStepDone: user.verification !== 'none',
+  });
+};
+
+/** Ends the session on this device; `signOut` in auth-service.js also revokes its token. */
+export const endSession = async (status = 'signedOut') => {
+  useAuthStore.setState({ status, token: null, userId: null });
+  await Promise.all([clearUserData(), deleteToken()]);
+};
+
+export const restoreSession = async () => {
+  await useAuthStore.persist.rehydrate();
+  const { status, userId } = useAuthStore.getState();
+  // The iOS keychain outlives an uninstall, so a token counts only with its AsyncStorage status.
+  if (status !== 'signedIn' && status !== 'registering') return endSession(status);
+
+  const token = await readToken();
+  if (!token) return endSession('expired');
+
+  if (userId) await startCachePersistence(userId);
+  useAuthStore.setState({ token });
+};
