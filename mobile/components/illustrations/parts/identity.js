@@ -1,8 +1,8 @@
-import { Path, Rect, Text } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 
 import { Woman } from './people';
 import { Group, Stroke } from './primitives';
-import { FONT_FAMILIES } from '../../../constants/fonts';
+import { Lettering } from './symbols';
 import { PALETTE } from '../palette';
 
 // Printed on the card in Latin letters, whatever the holder's language.
@@ -69,15 +69,6 @@ export const CardBack = (position) => (
       stroke={PALETTE.gold}
       strokeWidth={5}
     />
-    <Text
-      x={160}
-      y={169}
-      fill={PALETTE.darkGreen}
-      fontFamily={FONT_FAMILIES.latin.bold}
-      fontSize={22}
-      textAnchor="middle"
-    >
-      {SAMPLE_ID_NUMBER}
-    </Text>
+    <Lettering x={160} y={161} text={SAMPLE_ID_NUMBER} color={PALETTE.darkGreen} />
   </BlankCard>
 );

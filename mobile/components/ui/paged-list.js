@@ -1,0 +1,118 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+
+import Button from './button';
+import QueryState, { isUnavailable } from './query-state';
+import Text from './text';
+import { SPACING } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/use-is-online';
+import { useTheme } from '../../hooks/use-theme';
+import { showErrorToast } from '../../stores/toast-store';
+import { getErrorMessage } from '../../utils/error-message';
+
+const getItemId = (item) => item.id;
+
+const ItemSeparator = () => <View style={styles.separator} />;
+
+const NextPageStatus = ({ query }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator
+        aria-label={t('ui.loading')}
+        color={colors.primary}
+        style={styles.status}
+      />
+    );
+  }
+  if (!query.isFetchNextPageError) return null;
+
+  return (
+    <View style={styles.status}>
+      <Text variant="secondary" align="center">
+        {t('ui.error.nextPage')}
+      </Text>
+      <Button
+        label={t('ui.retry')}
+        icon="refresh"
+        variant="link"
+        onPress={() => query.fetchNextPage()}
+      />
+    </View>
+  );
+};
+
+/** `query` is a result of usePagedQuery, whose `data` is the array of all loaded items. */
+const PagedList = ({ query, emptyState, skeleton, header, footer, ...listProps }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  // query.isRefetching is also true for background refetches, which must show no indicator.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const refreshList = async () => {
+    setIsRefreshing(true);
+    const { isRefetchError, error } = await query.refetch();
+    setIsRefreshing(false);
+    if (isRefetchError) showErrorToast(getErrorMessage(error, t));
+  };
+
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      query.fetchNextPage();
+    }
+  };
+
+  return (
+    <FlashList
+      data={isUnavailable(query) ? [] : (query.data ?? [])}
+      keyExtractor={getItemId}
+      ItemSeparatorComponent={ItemSeparator}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={
+        <QueryState query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryState>
+      }
+      ListFooterComponent={
+        <>
+          <NextPageStatus query={query} />
+          {footer}
+        </>
+      }
+      refreshControl={
+        <RefreshControl
+          enabled={isOnline}
+          refreshing={isRefreshing && isOnline}
+          onRefresh={refreshList}
+          colors={[colors.primary]}
+          tintColor={colors.primary}
+          progressBackgroundColor={colors.surfaceRaised}
+        />
+      }
+      onEndReached={loadNextPage}
+      // FlashList's default would insert a new first item above the viewport, where nobody sees it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingBottom: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  separator: { height: SPACING.md },
+  status: { paddingTop: SPACING.lg },
+});
+
+export default PagedList;
