@@ -1,6 +1,9 @@
 import { registerRootComponent } from 'expo';
 
-import App from '../App';
-import { previewPlatform } from './preview-platform';
+import PreviewApp from './preview-app';
+import PreviewPage from './preview-page';
 
-registerRootComponent(() => <App platform={previewPlatform} />);
+const MIN_PAGE_WIDTH = 700;
+
+// PreviewPage loads this entry again in a phone-sized iframe, where it renders PreviewApp.
+registerRootComponent(window.innerWidth >= MIN_PAGE_WIDTH ? PreviewPage : PreviewApp);

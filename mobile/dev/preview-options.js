@@ -10,3 +10,11 @@ export const isDenied = (feature) => getList('denied').includes(feature);
 
 /** `?unavailable=camera,location,map,biometrics` simulates a device without the feature. */
 export const isUnavailable = (feature) => getList('unavailable').includes(feature);
+
+/** `?signInAs=<E.164 phone>&language=am` apply to one launch, so a reload keeps later changes. */
+export const consumeLaunchOptions = () => {
+  const launchOptions = { signInAs: query.get('signInAs'), language: query.get('language') };
+  Object.keys(launchOptions).forEach((name) => query.delete(name));
+  window.history.replaceState(null, '', `?${query}`);
+  return launchOptions;
+};

@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+
+import App from '../App';
+import { fetchSignInCode, signInWithoutCode } from './dev-api';
+import { consumeLaunchOptions } from './preview-options';
+import { previewPlatform } from './preview-platform';
+import { apiClient } from '../services/api-client';
+import { configureTokenStorage, writeToken } from '../services/token-storage';
+import { useAuthStore } from '../stores/auth-store';
+import { usePreferencesStore } from '../stores/preferences-store';
+
+/** Stores a session for `phone` as an earlier run of the app would have, and returns its user. */
+const storeSession = async (phone) => {
+  const { token, user } = await signInWithoutCode(phone);
+  localStorage.clear();
+  configureTokenStorage(previewPlatform.secureStore);
+  await writeToken(token);
+  useAuthStore.setState(
+    user
+      ? {
+          status: 'signedIn',
+          userId: user.id,
+          isVerificationStepDone: user.verification !== 'none',
+        }
+      : { status: 'registering' },
+  );
+  return user;
+};
+
+const applyLaunchOptions = async () => {
+  const options = consumeLaunchOptions();
+  const user = options.signInAs ? await storeSession(options.signInAs) : null;
+  const language = options.language ?? user?.language;
+  if (language) usePreferencesStore.setState({ language });
+};
+
+const postSignInCode = async (response) => {
+  if (response.config.url === '/auth/request-code') {
+    const signInCode = await fetchSignInCode(JSON.parse(response.config.data).phone);
+    window.parent.postMessage({ signInCode });
+  }
+  return response;
+};
+
+const PreviewApp = () => {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    const interceptorId = apiClient.interceptors.response.use(postSignInCode);
+    applyLaunchOptions().finally(() => setIsReady(true));
+    return () => apiClient.interceptors.response.eject(interceptorId);
+  }, []);
+
+  return isReady && <App platform={previewPlatform} />;
+};
+
+export default PreviewApp;
