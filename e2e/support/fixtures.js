@@ -1,0 +1,46 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { createApi } from './api';
+import { runSql } from './database.mjs';
+import { getTranslator } from './translations';
+
+export { expect };
+
+export const test = baseTest.extend({
+  language: ['en', { option: true }],
+
+  t: ({ language }, provide) => provide(getTranslator(language)),
+
+  databaseUrl: process.env.E2E_DATABASE_URL,
+
+  sql: ({ databaseUrl }, provide) =>
+    provide((statement, parameters) => runSql(databaseUrl, statement, parameters)),
+
+  api: ({ request, sql, language }, provide) => provide(createApi({ request, sql, language })),
+
+  /** `openApp(user, query)` opens a new browser context; see mobile/dev/preview-options.js. */
+  openApp: async ({ browser, language }, provide) => {
+    const contexts = [];
+    const pageErrors = [];
+
+    await provide(async (user, query) => {
+      const parameters = Object.entries({
+        apiPort: new URL(process.env.E2E_API_URL).port,
+        language: user?.language ?? language,
+        signInAs: user?.phone,
+        ...query,
+      }).filter(([, value]) => value);
+      const context = await browser.newContext();
+      contexts.push(context);
+      // Under Metro, saving a file would otherwise reload the page in the middle of a test.
+      await context.routeWebSocket(/\/(hot|message)$/, () => {});
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error.stack));
+      await page.goto(`${process.env.E2E_PREVIEW_URL}/?${new URLSearchParams(parameters)}`);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  },
+});
