@@ -1,5 +1,28 @@
-import { PlatformProvider } from './platform/platform-context';
+import { ErrorBoundary } from 'react-error-boundary';
 
-const App = ({ platform }) => <PlatformProvider platform={platform} />;
+import AppProviders from './components/system/app-providers';
+import ToastHost from './components/ui/toast-host';
+import { useStartup } from './hooks/use-startup';
+import RootNavigator from './navigation/root-navigator';
+import CrashScreen from './screens/system/crash-screen';
+import { queryClient } from './services/query-client';
+
+// Cached data that caused a crash would cause it again, also after a restart.
+const discardCachedData = () => queryClient.clear();
+
+/** `platform` holds the device adapters; each entry point passes its own. */
+const App = ({ platform }) => {
+  const isReady = useStartup(platform);
+  if (!isReady) return null;
+
+  return (
+    <AppProviders platform={platform}>
+      <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardCachedData}>
+        <RootNavigator />
+      </ErrorBoundary>
+      <ToastHost />
+    </AppProviders>
+  );
+};
 
 export default App;

@@ -9,9 +9,9 @@ export const useNavigationStage = () => {
   const isVerificationStepDone = useAuthStore((state) => state.isVerificationStepDone);
   const { data: me } = useMe();
 
-  if (status === 'suspended') return 'suspended';
+  if (status === 'expired' || status === 'suspended') return status;
+  if (status === 'signedOut') return language ? 'signIn' : 'language';
   if (status === 'registering') return 'role';
-  if (status !== 'signedIn') return language ? 'signIn' : 'language';
   if (!me) return 'accountLoading';
   if (me.profile) return 'main';
   return isVerificationStepDone ? 'profile' : 'verification';

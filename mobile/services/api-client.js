@@ -25,7 +25,7 @@ const addSessionToken = (config) => {
 const rejectStaleResponse = (response) => {
   if (response.config.sessionToken && !isFromCurrentSession(response.config)) {
     throw new ApiError({
-      code: 'session_ended',
+      code: 'invalid_token',
       message: `The session ended before the response to ${response.config.url} arrived`,
     });
   }

@@ -23,7 +23,7 @@ export const createApiError = ({ code, message, response }) => {
 
   const { data, status } = response;
   // A reverse proxy or a captive portal answers without the API's error body.
-  if (!data?.error) return new ApiError({ code: 'server_unavailable', message, status });
+  if (!data?.error) return new ApiError({ code: 'service_unavailable', message, status });
 
   const { error, fields, retryAt } = data;
   return new ApiError({ code: error, message: data.message, status, fields, retryAt });

@@ -8,7 +8,7 @@ export const getErrorMessage = (error, t) =>
 /** Shows each of `error.fields` beside its input, through react-hook-form's `setError`. */
 export const setFieldErrors = (error, setError, t) => {
   Object.entries(error.fields ?? {}).forEach(([name, code], index) => {
-    const message = t([`errors.${code}`, 'errors.invalid_value']);
+    const message = t([`errors.${code}`, 'errors.invalid_input']);
     setError(name, { type: code, message }, { shouldFocus: index === 0 });
   });
 };

@@ -43,7 +43,7 @@ it('converts a refusal to an ApiError', async () => {
 it.each([
   ['network_error', (handler) => handler.networkError()],
   ['timeout', (handler) => handler.timeout()],
-  ['server_unavailable', (handler) => handler.reply(502, '<html>Bad Gateway</html>')],
+  ['service_unavailable', (handler) => handler.reply(502, '<html>Bad Gateway</html>')],
 ])('reports %s as an ApiError', async (code, mockFailure) => {
   mockFailure(mockApi.onGet('/me'));
 
@@ -51,7 +51,7 @@ it.each([
 });
 
 it.each([
-  [401, 'unauthenticated', 'expired'],
+  [401, 'invalid_token', 'expired'],
   [403, 'account_suspended', 'suspended'],
   [403, 'verification_required', 'signedIn'],
 ])('after %i %s the session status is %s', async (status, code, expectedStatus) => {
@@ -65,11 +65,11 @@ it.each([
 it('rejects a response that arrives after another user has signed in', async () => {
   replyAfterUserChange(200, createMe());
 
-  expect(await requestAndGetError()).toMatchObject({ code: 'session_ended' });
+  expect(await requestAndGetError()).toMatchObject({ code: 'invalid_token' });
 });
 
 it("keeps the session after a 401 for the previous user's token", async () => {
-  replyAfterUserChange(401, createRefusal('unauthenticated'));
+  replyAfterUserChange(401, createRefusal('invalid_token'));
 
   await requestAndGetError();
 

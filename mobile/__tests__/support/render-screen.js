@@ -1,11 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { onlineManager } from '@tanstack/react-query';
 import { act, renderAsync, userEvent } from '@testing-library/react-native';
 
 import { createMe } from './factories';
 import { createFakePlatform } from './fake-platform';
+import { createTestNavigator } from './test-navigator';
 import AppProviders from '../../components/system/app-providers';
+import ToastHost from '../../components/ui/toast-host';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { queryClient } from '../../services/query-client';
 import { ME_QUERY_KEY } from '../../services/session-service';
@@ -38,7 +39,7 @@ const STUBBED_ROUTE_NAMES = [
   'Verification',
 ];
 
-const Stack = createStackNavigator();
+const Stack = createTestNavigator();
 
 const StubScreen = () => null;
 
@@ -74,13 +75,14 @@ export const renderScreen = async (
   await renderAsync(
     <AppProviders platform={platform}>
       <NavigationContainer ref={navigationRef} initialState={{ routes }}>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+        <Stack.Navigator>
           <Stack.Screen name="Subject" component={SubjectScreen} />
           {STUBBED_ROUTE_NAMES.map((name) => (
             <Stack.Screen key={name} name={name} component={StubScreen} />
           ))}
         </Stack.Navigator>
       </NavigationContainer>
+      <ToastHost />
     </AppProviders>,
   );
   return { user: userEvent.setup(), platform };

@@ -7,6 +7,7 @@ import { clearCache } from '../../services/cache-persistence';
 import { queryClient } from '../../services/query-client';
 import { useAuthStore } from '../../stores/auth-store';
 import { usePreferencesStore } from '../../stores/preferences-store';
+import { hideToast } from '../../stores/toast-store';
 
 const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
@@ -20,6 +21,7 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
   mockApi.reset();
+  hideToast();
   await clearCache();
   onlineManager.setOnline(true);
   useAuthStore.setState(useAuthStore.getInitialState());

@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import ConfirmAccountScreen from '../../../screens/auth/confirm-account-screen';
+import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
+import { renderScreen } from '../../support/render-screen';
+
+const CREDENTIALS = { phone: '+251911234567', code: '481516' };
+
+const renderConfirmAccount = () =>
+  renderScreen(ConfirmAccountScreen, { me: null, params: CREDENTIALS });
+
+const submitIdNumber = async (text) => {
+  const { user } = await renderConfirmAccount();
+  await user.paste(screen.getByLabelText('Fayda ID number (FIN)'), text);
+  await user.press(screen.getByRole('button', { name: 'Continue' }));
+};
+
+it('sends the digits of a pasted ID number with the code', async () => {
+  await submitIdNumber('1234-5678 9012');
+
+  expect(getRequestBodies('post', '/auth/verify')).toEqual([
+    { ...CREDENTIALS, idNumber: '123456789012' },
+  ]);
+});
+
+it.each(['1234', '1234 5678 9012 3456'])('refuses %s without using an attempt', async (text) => {
+  await submitIdNumber(text);
+
+  expect(await screen.findByText(/Enter the 12-digit number/)).toBeOnTheScreen();
+  expect(mockApi.history.post).toEqual([]);
+});
+
+it('explains a wrong ID number', async () => {
+  mockApi.onPost('/auth/verify').reply(400, createRefusal('wrong_id_number'));
+
+  await submitIdNumber('123456789012');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/That ID number does not match/);
+});
+
+it('detaches the number only after a confirmation', async () => {
+  const { user } = await renderConfirmAccount();
+  await user.press(screen.getByRole('button', { name: 'This is not my account' }));
+
+  await user.press(screen.getByRole('button', { name: 'Start a new account' }));
+
+  expect(getRequestBodies('post', '/auth/verify')).toEqual([
+    { ...CREDENTIALS, detachAccount: true },
+  ]);
+});

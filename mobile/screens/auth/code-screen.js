@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AuthHeading from '../../components/auth/auth-heading';
+import ResendCode from '../../components/auth/resend-code';
+import Banner from '../../components/ui/banner';
+import Button from '../../components/ui/button';
+import CodeInput from '../../components/ui/code-input';
+import Header from '../../components/ui/header';
+import Pressable from '../../components/ui/pressable';
+import Screen from '../../components/ui/screen';
+import Text from '../../components/ui/text';
+import { SPACING } from '../../constants/theme';
+import { useVerifyCode } from '../../hooks/use-auth';
+import { getErrorMessage } from '../../utils/error-message';
+import { playErrorHaptic } from '../../utils/haptics';
+import { formatPhoneNumber } from '../../utils/phone-number';
+
+const CODE_LENGTH = 6;
+
+const CodeDestination = ({ phone, onChange }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.destination}>
+      <Trans
+        parent={Text}
+        color="textSecondary"
+        i18nKey="auth.code.sentTo"
+        values={{ phone: formatPhoneNumber(phone) }}
+        components={{ bold: <Text color="text" weight="semibold" /> }}
+      />
+      <Pressable hitSlop={SPACING.md} onPress={onChange} style={styles.changeLink}>
+        <Text color="primaryText" weight="semibold">
+          {t('auth.code.changePhone')}
+        </Text>
+      </Pressable>
+    </View>
+  );
+};
+
+const CodeScreen = ({ navigation, route }) => {
+  const { phone, resendAt } = route.params;
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const verifyCode = useVerifyCode();
+
+  const changeCode = (nextCode) => {
+    setCode(nextCode);
+    if (verifyCode.isError) verifyCode.reset();
+  };
+
+  const handleError = (error, credentials) => {
+    if (error.code === 'id_number_required') {
+      verifyCode.reset();
+      navigation.navigate('ConfirmAccount', credentials);
+    } else {
+      playErrorHaptic();
+    }
+  };
+
+  const submitCode = (completeCode) =>
+    verifyCode.mutate({ phone, code: completeCode }, { onError: handleError });
+
+  return (
+    <Screen
+      scrollable
+      background="surface"
+      header={<Header onBack={navigation.goBack} />}
+      footer={
+        <Button
+          label={t('common.continue')}
+          disabled={code.length < CODE_LENGTH}
+          loading={verifyCode.isPending}
+          onPress={() => submitCode(code)}
+        />
+      }
+    >
+      <AuthHeading icon="chatbox-ellipses" title={t('auth.code.title')}>
+        <CodeDestination phone={phone} onChange={() => navigation.goBack()} />
+      </AuthHeading>
+      <CodeInput
+        label={t('auth.code.label')}
+        value={code}
+        error={verifyCode.error && getErrorMessage(verifyCode.error, t)}
+        autoFocus
+        onChangeText={changeCode}
+        onComplete={submitCode}
+      />
+      <ResendCode phone={phone} initialResendAt={resendAt} onResent={() => changeCode('')} />
+      <Banner icon="lock-closed" message={t('auth.phonePrivacy')} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  destination: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  changeLink: { minHeight: SPACING.xl },
+});
+
+export default CodeScreen;

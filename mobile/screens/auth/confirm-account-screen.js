@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import AuthHeading from '../../components/auth/auth-heading';
+import ErrorNotice from '../../components/system/error-notice';
+import Button from '../../components/ui/button';
+import ConfirmSheet from '../../components/ui/confirm-sheet';
+import FormInput from '../../components/ui/form-input';
+import Header from '../../components/ui/header';
+import Screen from '../../components/ui/screen';
+import { useVerifyCode } from '../../hooks/use-auth';
+import { formatIdNumber, isValidIdNumber, normalizeIdNumber } from '../../utils/id-number';
+
+/** Operators resell idle numbers, so an idle account needs its ID number as well as the code. */
+const ConfirmAccountScreen = ({ navigation, route }) => {
+  const { phone, code } = route.params;
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({ defaultValues: { idNumber: '' } });
+  const [isDetachSheetVisible, setIsDetachSheetVisible] = useState(false);
+  const confirmAccount = useVerifyCode();
+  const detachAccount = useVerifyCode();
+
+  const submitIdNumber = handleSubmit(({ idNumber }) =>
+    confirmAccount.mutate({ phone, code, idNumber: normalizeIdNumber(idNumber) }),
+  );
+
+  return (
+    <Screen
+      scrollable
+      background="surface"
+      header={<Header onBack={navigation.goBack} />}
+      footer={
+        <Button
+          label={t('common.continue')}
+          loading={confirmAccount.isPending}
+          onPress={submitIdNumber}
+        />
+      }
+    >
+      <AuthHeading
+        icon="id-card"
+        title={t('auth.confirmAccount.title')}
+        message={t('auth.confirmAccount.message')}
+      />
+      <FormInput
+        control={control}
+        name="idNumber"
+        rules={{ validate: (text) => isValidIdNumber(text) || t('errors.invalid_id_number') }}
+        formatValue={formatIdNumber}
+        label={t('auth.confirmAccount.label')}
+        hint={t('auth.confirmAccount.hint')}
+        placeholder="0000 0000 0000"
+        inputMode="numeric"
+        autoComplete="off"
+        onSubmitEditing={submitIdNumber}
+      />
+      <ErrorNotice error={confirmAccount.error} />
+      <Button
+        variant="secondary"
+        label={t('auth.detachAccount.action')}
+        onPress={() => setIsDetachSheetVisible(true)}
+      />
+      <ConfirmSheet
+        visible={isDetachSheetVisible}
+        destructive
+        icon="person-remove"
+        title={t('auth.detachAccount.title')}
+        message={t('auth.detachAccount.message')}
+        confirmLabel={t('auth.detachAccount.confirm')}
+        pending={detachAccount.isPending}
+        error={detachAccount.error}
+        onConfirm={() => detachAccount.mutate({ phone, code, detachAccount: true })}
+        onClose={() => setIsDetachSheetVisible(false)}
+      />
+    </Screen>
+  );
+};
+
+export default ConfirmAccountScreen;

@@ -1,0 +1,3 @@
+const ChatScreen = () => null;
+
+export default ChatScreen;

@@ -1,0 +1,3 @@
+const ConnectionsScreen = () => null;
+
+export default ConnectionsScreen;

@@ -1,0 +1,3 @@
+const FamilyHomeScreen = () => null;
+
+export default FamilyHomeScreen;

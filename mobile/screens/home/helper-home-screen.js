@@ -1,0 +1,3 @@
+const HelperHomeScreen = () => null;
+
+export default HelperHomeScreen;

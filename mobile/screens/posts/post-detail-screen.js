@@ -1,0 +1,3 @@
+const PostDetailScreen = () => null;
+
+export default PostDetailScreen;

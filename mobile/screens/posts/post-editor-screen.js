@@ -1,0 +1,3 @@
+const PostEditorScreen = () => null;
+
+export default PostEditorScreen;

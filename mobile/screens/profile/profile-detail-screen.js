@@ -1,0 +1,3 @@
+const ProfileDetailScreen = () => null;
+
+export default ProfileDetailScreen;

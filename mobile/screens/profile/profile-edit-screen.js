@@ -1,0 +1,3 @@
+const ProfileEditScreen = () => null;
+
+export default ProfileEditScreen;

@@ -1,0 +1,3 @@
+const ReviewScreen = () => null;
+
+export default ReviewScreen;

@@ -1,0 +1,3 @@
+const UserReviewsScreen = () => null;
+
+export default UserReviewsScreen;

@@ -1,0 +1,3 @@
+const HelpLinesScreen = () => null;
+
+export default HelpLinesScreen;

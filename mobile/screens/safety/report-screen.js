@@ -1,0 +1,3 @@
+const ReportScreen = () => null;
+
+export default ReportScreen;

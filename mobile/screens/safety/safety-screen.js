@@ -1,0 +1,3 @@
+const SafetyScreen = () => null;
+
+export default SafetyScreen;

@@ -1,0 +1,3 @@
+const SafetyTipScreen = () => null;
+
+export default SafetyTipScreen;

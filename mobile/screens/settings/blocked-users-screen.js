@@ -1,0 +1,3 @@
+const BlockedUsersScreen = () => null;
+
+export default BlockedUsersScreen;

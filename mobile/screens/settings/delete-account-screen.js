@@ -1,0 +1,3 @@
+const DeleteAccountScreen = () => null;
+
+export default DeleteAccountScreen;

@@ -1,0 +1,3 @@
+const MeScreen = () => null;
+
+export default MeScreen;

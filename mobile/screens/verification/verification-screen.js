@@ -1,0 +1,3 @@
+const VerificationScreen = () => null;
+
+export default VerificationScreen;
