@@ -1,0 +1,47 @@
+from datetime import date
+from enum import StrEnum, auto
+
+from sqlalchemy import CheckConstraint, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from wabi.core.models import CreationTime, Model, PrimaryKey, UserId, build_enum_constraint
+from wabi.profiles.models import (
+    AreaColumns,
+    ScheduleJson,
+    ServiceArray,
+    build_area_constraints,
+    build_services_constraint,
+)
+
+
+class PostState(StrEnum):
+    OPEN = auto()
+    PAUSED = auto()
+    CLOSED = auto()
+
+
+class JobPost(AreaColumns, Model):
+    __tablename__ = "job_posts"
+    __table_args__ = (
+        *build_area_constraints(),
+        build_services_constraint(),
+        build_enum_constraint("state", PostState),
+        CheckConstraint("jsonb_array_length(schedule) BETWEEN 1 AND 42", name="schedule"),
+        CheckConstraint(
+            "budget_min BETWEEN 1 AND budget_max AND budget_max <= 1000000", name="budget"
+        ),
+        CheckConstraint("char_length(notes) <= 500", name="notes"),
+        Index(None, "family_id", "created_at"),
+    )
+
+    id: Mapped[PrimaryKey]
+    family_id: Mapped[UserId]
+    services: Mapped[ServiceArray]
+    schedule: Mapped[ScheduleJson]
+    live_in: Mapped[bool]
+    budget_min: Mapped[int]
+    budget_max: Mapped[int]
+    start_date: Mapped[date]
+    notes: Mapped[str] = mapped_column(server_default="")
+    state: Mapped[PostState] = mapped_column(server_default=PostState.OPEN.value)
+    created_at: Mapped[CreationTime]

@@ -1,0 +1,86 @@
+from enum import StrEnum, auto
+from typing import Annotated, Any
+
+from sqlalchemy import CheckConstraint, true
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from wabi.core.models import CreationTime, Model, UserId, build_enum_type
+
+
+class Service(StrEnum):
+    COOKING = auto()
+    CHILDCARE = auto()
+    ELDERCARE = auto()
+    CLEANING = auto()
+    LAUNDRY = auto()
+    OTHER = auto()
+
+
+ServiceArray = Annotated[list[Service], mapped_column(ARRAY(build_enum_type(Service)))]
+ScheduleJson = Annotated[list[dict[str, Any]], mapped_column(JSONB)]
+
+
+def build_services_constraint() -> CheckConstraint:
+    return CheckConstraint(
+        f"cardinality(services) > 0 AND services <@ '{{{','.join(Service)}}}'", name="services"
+    )
+
+
+def build_area_constraints() -> tuple[CheckConstraint, ...]:
+    return (
+        CheckConstraint("lat BETWEEN 3 AND 15 AND lng BETWEEN 32.5 AND 48", name="coordinates"),
+        CheckConstraint("char_length(area_name) <= 60", name="area_name"),
+    )
+
+
+class AreaColumns:
+    lat: Mapped[float]
+    lng: Mapped[float]
+    area_name: Mapped[str]
+
+
+class ProfileColumns(AreaColumns):
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, sort_order=-1)
+    display_name: Mapped[str] = mapped_column(sort_order=-1)
+    photo_path: Mapped[str | None]
+    # A trigger on `reviews` writes the rating.
+    rating_avg: Mapped[float] = mapped_column(server_default="0")
+    rating_count: Mapped[int] = mapped_column(server_default="0")
+    created_at: Mapped[CreationTime]
+
+
+class HelperProfile(ProfileColumns, Model):
+    __tablename__ = "helper_profiles"
+    __table_args__ = (
+        *build_area_constraints(),
+        build_services_constraint(),
+        CheckConstraint("char_length(display_name) BETWEEN 1 AND 40", name="display_name"),
+        CheckConstraint("jsonb_array_length(availability) BETWEEN 1 AND 42", name="availability"),
+        CheckConstraint("wage_min BETWEEN 1 AND wage_max AND wage_max <= 1000000", name="wage"),
+        CheckConstraint("experience_years BETWEEN 0 AND 50", name="experience_years"),
+        CheckConstraint("char_length(bio) <= 500", name="bio"),
+    )
+
+    services: Mapped[ServiceArray]
+    availability: Mapped[ScheduleJson]
+    live_in: Mapped[bool]
+    wage_min: Mapped[int]
+    wage_max: Mapped[int]
+    experience_years: Mapped[int]
+    bio: Mapped[str] = mapped_column(server_default="")
+    is_available: Mapped[bool] = mapped_column(server_default=true())
+
+
+class FamilyProfile(ProfileColumns, Model):
+    __tablename__ = "family_profiles"
+    __table_args__ = (
+        *build_area_constraints(),
+        CheckConstraint("char_length(display_name) BETWEEN 1 AND 40", name="display_name"),
+        CheckConstraint("household_size BETWEEN 1 AND 20", name="household_size"),
+    )
+
+    household_size: Mapped[int]
+
+
+Profile = HelperProfile | FamilyProfile

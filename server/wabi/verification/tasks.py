@@ -1,0 +1,3 @@
+from wabi.core.jobs import Job
+
+JOBS: list[Job] = []
