@@ -1,0 +1,3 @@
+class FakeIdChecker:
+    async def check_availability(self) -> bool:
+        return True

@@ -1,0 +1,110 @@
+import httpx
+import psycopg
+import pytest
+from hypothesis import settings as hypothesis_settings
+from psycopg.rows import namedtuple_row
+
+from dev.databases import create_temporary_database
+from dev.fake_id_checker import FakeIdChecker
+from dev.fake_moderator_mailer import FakeModeratorMailer
+from dev.fake_sms_sender import FakeSmsSender
+from dev.settings import DevSettings
+from tests.fakes.fake_push_gateway import FakePushGateway
+from tests.support.factory import Factory
+from tests.support.jobs import take_queued_jobs
+from tests.support.live_server import serve_app
+from wabi.app import create_app
+from wabi.core.clock import get_current_time
+from wabi.core.models import Model
+from wabi.resources import Adapters
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database("wabi_test") as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def sql(database_url):
+    """A plain connection in autocommit mode, such as a moderator has."""
+    with psycopg.connect(database_url, autocommit=True, row_factory=namedtuple_row) as connection:
+        yield connection
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return DevSettings(
+        database_url=database_url,
+        storage_url=str(tmp_path / "storage"),
+        celery_broker_url="memory://",
+    )
+
+
+@pytest.fixture
+def sms_sender():
+    return FakeSmsSender()
+
+
+@pytest.fixture
+def id_checker():
+    return FakeIdChecker()
+
+
+@pytest.fixture
+def moderator_mailer():
+    return FakeModeratorMailer()
+
+
+@pytest.fixture
+def push_gateway():
+    return FakePushGateway()
+
+
+@pytest.fixture
+def adapters(sms_sender, id_checker, moderator_mailer, push_gateway):
+    return Adapters(sms_sender, id_checker, moderator_mailer, push_gateway)
+
+
+@pytest.fixture
+async def app(settings, adapters, sql):
+    """The application on an empty database and an empty job queue."""
+    for table in reversed(Model.metadata.sorted_tables):
+        sql.execute(f"DELETE FROM {table.name}")
+    app = create_app(settings, adapters)
+    take_queued_jobs(app.state.resources)
+    yield app
+    await app.state.resources.database.engine.dispose()
+
+
+@pytest.fixture
+def resources(app):
+    return app.state.resources
+
+
+@pytest.fixture
+async def client(app):
+    transport = httpx.ASGITransport(app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://wabi.test") as client:
+        yield client
+
+
+@pytest.fixture
+async def server_address(app):
+    """The `host:port` at which uvicorn serves `app`, for tests that need sockets."""
+    async with serve_app(app) as address:
+        yield address
+
+
+@pytest.fixture
+def factory(resources):
+    return Factory(resources)
+
+
+@pytest.fixture
+def advance_time(time_machine):
+    """Move Python's clock forward by a `timedelta`. PostgreSQL's `now()` stays as it is."""
+    return lambda duration: time_machine.move_to(get_current_time() + duration)

@@ -1,0 +1,42 @@
+async def test_includes_the_profile(client, factory):
+    helper = await factory.create_helper(display_name="Chaltu D.")
+
+    response = await client.get("/me", headers=helper.headers)
+
+    assert response.json()["profile"]["displayName"] == "Chaltu D."
+
+
+async def test_tells_an_auto_paused_user(client, factory):
+    helper = await factory.create_helper()
+    await factory.create_auto_pause_reports(helper)
+
+    response = await client.get("/me", headers=helper.headers)
+
+    assert response.json()["isUnderReview"] is True
+
+
+async def test_saves_the_language(client, factory):
+    user = await factory.create_user()
+
+    await client.patch("/me", json={"language": "ti"}, headers=user.headers)
+
+    assert (await client.get("/me", headers=user.headers)).json()["language"] == "ti"
+
+
+async def test_saves_the_notification_settings(client, factory):
+    user = await factory.create_user()
+    toggles = {"requests": True, "messages": False, "verification": True}
+
+    await client.patch("/me", json={"notificationSettings": toggles}, headers=user.headers)
+
+    assert (await client.get("/me", headers=user.headers)).json()["notificationSettings"] == toggles
+
+
+async def test_ignores_fields_that_the_server_owns(client, factory):
+    user = await factory.create_helper(verification="none")
+    expected = (await client.get("/me", headers=user.headers)).json()
+    body = {"verification": "verified", "status": "suspended", "role": "family", "ratingAvg": 5}
+
+    response = await client.patch("/me", json=body, headers=user.headers)
+
+    assert response.json() == expected
