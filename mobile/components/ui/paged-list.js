@@ -61,11 +61,8 @@ const PagedList = ({ query, emptyState, skeleton, header, footer, ...listProps }
     if (isRefetchError) showErrorToast(getErrorMessage(error, t));
   };
 
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  };
+  // fetchNextPage would cancel a running refetch and leave the earlier pages stale.
+  const canFetchNextPage = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
 
   return (
     <FlashList
@@ -94,7 +91,7 @@ const PagedList = ({ query, emptyState, skeleton, header, footer, ...listProps }
           progressBackgroundColor={colors.surfaceRaised}
         />
       }
-      onEndReached={loadNextPage}
+      onEndReached={canFetchNextPage ? () => query.fetchNextPage() : undefined}
       // FlashList's default would insert a new first item above the viewport, where nobody sees it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

@@ -1,5 +1,4 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { StatusBar } from 'expo-status-bar';
 import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -9,24 +8,9 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import OfflineBar from './offline-bar';
+import StatusArea from './status-area';
 import { SPACING } from '../../constants/theme';
-import { useIsOnline } from '../../hooks/use-is-online';
 import { useTheme } from '../../hooks/use-theme';
-
-const StatusArea = ({ color }) => {
-  const { colors, isDark } = useTheme();
-  const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
-  const hasDarkBackground = isDark || !isOnline || color === 'cover';
-
-  return (
-    <View style={{ backgroundColor: colors[isOnline ? color : 'inverse'], paddingTop: insets.top }}>
-      <StatusBar style={hasDarkBackground ? 'light' : 'dark'} />
-      {!isOnline && <OfflineBar />}
-    </View>
-  );
-};
 
 const Screen = ({
   header,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -20,6 +20,9 @@ import { DURATIONS_MS, RADII, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
 const TRANSITION_MS = DURATIONS_MS.medium;
+
+/** Sheets are drawn above every view, so the app lock sets this to true to hide the open ones. */
+export const SheetsHiddenContext = createContext(false);
 
 const SheetPanel = ({ visible, onClose, title, footer, scrollRef, children }) => {
   const { t } = useTranslation();
@@ -47,7 +50,7 @@ const SheetPanel = ({ visible, onClose, title, footer, scrollRef, children }) =>
         <Animated.View
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={styles.fill} />
+          <Pressable aria-hidden tabIndex={-1} onPress={closeSheet} style={styles.scrim} />
         </Animated.View>
         <Animated.View
           onAccessibilityEscape={closeSheet}
@@ -87,6 +90,7 @@ const SheetPanel = ({ visible, onClose, title, footer, scrollRef, children }) =>
 
 /** Keeps the panel mounted from the time it opens until its closing transition ends. */
 const Sheet = ({ visible, ...panelProps }) => {
+  const isHidden = useContext(SheetsHiddenContext);
   const [isMounted, setIsMounted] = useState(false);
   if (visible && !isMounted) setIsMounted(true);
 
@@ -101,12 +105,13 @@ const Sheet = ({ visible, ...panelProps }) => {
     return () => clearTimeout(timer);
   }, [isMounted, visible]);
 
-  return isMounted ? <SheetPanel visible={visible} {...panelProps} /> : null;
+  return isMounted && !isHidden ? <SheetPanel visible={visible} {...panelProps} /> : null;
 };
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  scrim: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   closing: { pointerEvents: 'none' },
   panel: {
     borderTopLeftRadius: RADII.xl,

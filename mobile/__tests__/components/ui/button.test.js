@@ -1,0 +1,21 @@
+import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+
+import Button from '../../../components/ui/button';
+
+it('calls onPress when pressed', async () => {
+  const onPress = jest.fn();
+  await renderAsync(<Button label="Save" onPress={onPress} />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it.each([{ disabled: true }, { loading: true }])('ignores a press with %j', async (props) => {
+  const onPress = jest.fn();
+  await renderAsync(<Button label="Save" onPress={onPress} {...props} />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save', disabled: true }));
+
+  expect(onPress).not.toHaveBeenCalled();
+});

@@ -1,0 +1,41 @@
+import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+
+import FormInput from '../../../components/ui/form-input';
+
+const CommentForm = (inputProps) => {
+  const { control } = useForm({ defaultValues: { comment: '' }, mode: 'onBlur' });
+  return <FormInput control={control} name="comment" label="Comment" {...inputProps} />;
+};
+
+it('shows the message of a failed rule', async () => {
+  await renderAsync(<CommentForm rules={{ minLength: { value: 3, message: 'Write more.' } }} />);
+
+  await userEvent.type(screen.getByLabelText('Comment'), 'a');
+
+  expect(await screen.findByRole('alert', { name: 'Write more.' })).toBeOnTheScreen();
+});
+
+it('applies formatValue to typed text', async () => {
+  await renderAsync(<CommentForm formatValue={(text) => text.toUpperCase()} />);
+
+  await userEvent.type(screen.getByLabelText('Comment'), 'ab');
+
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('AB');
+});
+
+it('counts characters in code points', async () => {
+  await renderAsync(<CommentForm characterLimit={500} />);
+
+  await userEvent.paste(screen.getByLabelText('Comment'), `${'a'.repeat(498)}👍🏾`);
+
+  expect(screen.getByText('500/500')).toBeOnTheScreen();
+});
+
+it('keeps pasted text that exceeds characterLimit', async () => {
+  await renderAsync(<CommentForm characterLimit={3} />);
+
+  await userEvent.paste(screen.getByLabelText('Comment'), 'Selam');
+
+  expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Selam');
+});

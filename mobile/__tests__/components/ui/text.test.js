@@ -1,0 +1,33 @@
+import { render, screen } from '@testing-library/react-native';
+
+import Text from '../../../components/ui/text';
+
+it.each([
+  ['Selam', 'Inter_400Regular'],
+  ['ሰላም', 'NotoSansEthiopic_400Regular'],
+  ['Selam, አልማዝ', 'NotoSansEthiopic_400Regular'],
+])('renders %s in %s', (content, fontFamily) => {
+  render(<Text>{content}</Text>);
+
+  expect(screen.getByText(content)).toHaveStyle({ fontFamily });
+});
+
+it("uses the Ge'ez line height when only a nested child contains Ge'ez", () => {
+  render(
+    <Text variant="title">
+      Wabi <Text>ዋቢ</Text>
+    </Text>,
+  );
+
+  expect(screen.getByText('Wabi ዋቢ')).toHaveStyle({ fontSize: 26, lineHeight: 38 });
+});
+
+it('inherits the size of the parent text', () => {
+  render(
+    <Text variant="caption">
+      Sent to <Text weight="bold">Hanna</Text>
+    </Text>,
+  );
+
+  expect(screen.getByText('Hanna')).toHaveStyle({ fontSize: 12, fontFamily: 'Inter_700Bold' });
+});
