@@ -5,7 +5,12 @@ import { SAFETY_SCENES } from './scenes/safety-scenes';
 import { SYSTEM_SCENES } from './scenes/system-scenes';
 import { VERIFICATION_SCENES } from './scenes/verification-scenes';
 
-const SCENES = { ...EMPTY_SCENES, ...SAFETY_SCENES, ...SYSTEM_SCENES, ...VERIFICATION_SCENES };
+export const SCENES = {
+  ...EMPTY_SCENES,
+  ...SAFETY_SCENES,
+  ...SYSTEM_SCENES,
+  ...VERIFICATION_SCENES,
+};
 const ASPECT_RATIO = 220 / 160;
 
 const Illustration = ({ name, width = 220 }) => {

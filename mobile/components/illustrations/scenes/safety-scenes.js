@@ -8,13 +8,13 @@ import { Page, Pencil, Phone } from '../parts/messaging';
 import { Person, Woman } from '../parts/people';
 import { Group, Shape, Stroke } from '../parts/primitives';
 import Scene from '../parts/scene';
-import { Badge, Heart, Lettering } from '../parts/symbols';
+import { Badge, Lettering } from '../parts/symbols';
 
 const FirstMeeting = () => (
   <Scene tone="orange" hasGround>
     <Sun y={-46} />
     <Woman x={-62} />
-    <Person x={62} />
+    <Woman x={62} clothing={PALETTE.blue} skin={PALETTE.lightSkin} />
     <Stroke d="M-30 34h60M-16 36l-5 25M16 36l5 25" color={PALETTE.rust} width={5} />
     <Cup x={-14} y={31} scale={0.72} />
     <Cup x={14} y={31} scale={0.72} />
@@ -39,17 +39,17 @@ const AgreeTerms = () => (
 const KeepIdAndPhone = () => (
   <Scene tone="violet" hasGround>
     <Woman y={-22} scale={1.35} />
-    <CardFront x={-56} y={16} scale={0.2} rotation={-10} />
-    <Phone x={54} y={10} scale={0.46} rotation={10}>
+    <CardFront x={-68} y={10} scale={0.2} rotation={-10} />
+    <Phone x={62} y={6} scale={0.46} rotation={10}>
       <Shield scale={0.7} />
     </Phone>
-    <Stroke d="M-30 52q-16 4-19-8M30 52q16 4 19-8" color={PALETTE.green} width={13} />
-    <Stroke d="M-50 38v-3M50 38v-3" color={PALETTE.skin} width={12} />
+    <Stroke d="M-30 44q-18 18-26-4M30 44q18 18 26-4" color={PALETTE.green} width={13} />
+    <Stroke d="M-57 35l-1-4M57 35l1-4" color={PALETTE.skin} width={12} />
   </Scene>
 );
 
 const NoFees = () => (
-  <Scene tone="teal">
+  <Scene tone="danger">
     <Banknote x={2} y={-6} scale={0.9} rotation={-16} />
     <Banknote y={6} scale={0.9} rotation={-4} />
     <Stroke d="M-39-39A55 55 0 0 1 39 39 55 55 0 0 1-39-39L39 39" color={PALETTE.red} width={8} />
@@ -69,7 +69,7 @@ const WorkAbroad = () => (
 );
 
 const FairTreatment = () => (
-  <Scene tone="pink" hasGround>
+  <Scene hasGround>
     <Stroke
       d="M-56-38l-28 62M-56-38l28 62M56-38L28 24M56-38l28 62"
       color={PALETTE.darkGray}
@@ -79,7 +79,7 @@ const FairTreatment = () => (
     <Person x={56} y={-8} scale={0.54} />
     <Shape d="M-85 25h58q-6 13-29 13t-29-13zM27 25h58q-6 13-29 13T27 25z" color={PALETTE.gold} />
     <Stroke d="M-58-38H58M0-38v96M-18 59h36" color={PALETTE.rust} width={6} />
-    <Heart y={-50} scale={1.15} />
+    <Sun y={-40} scale={0.7} />
   </Scene>
 );
 

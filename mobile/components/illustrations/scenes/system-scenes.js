@@ -3,7 +3,6 @@ import { Bin, CoffeePot, Cup, Key, Padlock } from '../parts/household';
 import { Shield } from '../parts/identity';
 import { Cloud, House, Sun, Tree } from '../parts/landscape';
 import { Bell, Bubble, Page, Phone, ReportPage } from '../parts/messaging';
-import { Person } from '../parts/people';
 import { Shape, Stroke } from '../parts/primitives';
 import Scene from '../parts/scene';
 import { Badge, Sparkle, Star } from '../parts/symbols';
@@ -107,9 +106,10 @@ const Notifications = () => (
 const DeleteAccount = () => (
   <Scene tone="danger">
     <Page x={6} y={-26} scale={0.62} rotation={14}>
-      <Person y={-18} scale={0.8} />
+      <Stroke d="M-22-30h44M-22-14h44M-22 2H6" color={PALETTE.tan} width={7} />
     </Page>
     <Bin y={20} />
+    <Badge symbol="alert" x={42} y={40} />
   </Scene>
 );
 
