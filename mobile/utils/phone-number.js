@@ -1,6 +1,8 @@
 import { findPhoneNumbersInText, parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 
 const COUNTRY = 'ET';
+// The nine digits of a range such as 9000-10000 are also a valid mobile number.
+const WAGE_RANGE_PATTERN = /\b[1-9]\d?[ .,]?\d\d0 ?[-–—~/] ?[1-9]\d?[ .,]?\d\d0(?!\d)/g;
 
 /** Returns the E.164 form of `text`, or null when it is not an Ethiopian mobile number. */
 export const normalizePhoneNumber = (text) => {
@@ -10,4 +12,5 @@ export const normalizePhoneNumber = (text) => {
 
 export const formatPhoneNumber = (phone) => parsePhoneNumberFromString(phone).formatNational();
 
-export const containsPhoneNumber = (text) => findPhoneNumbersInText(text, COUNTRY).length > 0;
+export const containsPhoneNumber = (text) =>
+  findPhoneNumbersInText(text.replace(WAGE_RANGE_PATTERN, '\n'), COUNTRY).length > 0;
