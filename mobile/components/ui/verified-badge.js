@@ -8,6 +8,8 @@ import { SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
 const BADGE_HEIGHT = 22;
+// Above this scale, the Afaan Oromoo label breaks inside a word on a 320-point screen.
+const MAX_FONT_SCALE = 1.15;
 
 const VerifiedBadge = ({ onPress }) => {
   const { t } = useTranslation();
@@ -19,7 +21,13 @@ const VerifiedBadge = ({ onPress }) => {
     <Container style={styles.container} {...pressableProps}>
       <View style={[styles.badge, { backgroundColor: colors.primaryTint }]}>
         <Icon name="shield-checkmark" size={13} color="primaryText" />
-        <Text variant="caption" weight="semibold" color="primaryText" style={styles.label}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="primaryText"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {t('ui.idVerified')}
         </Text>
       </View>
