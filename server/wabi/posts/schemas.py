@@ -2,6 +2,8 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from wabi.core.schemas import Schema
 from wabi.posts.models import PostState
 from wabi.profiles.fields import (
@@ -28,7 +30,7 @@ class PostInput(Schema):
     lng: Longitude
     area_name: AreaName | None = None
     """Defaults to the area name of the family's profile."""
-    start_date: date
+    start_date: Annotated[date, Field(ge=date(2000, 1, 1), le=date(2099, 12, 31))]
     notes: PublicParagraph = ""
 
 

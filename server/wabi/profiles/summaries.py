@@ -7,6 +7,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from wabi.core.error_codes import ErrorCode
+from wabi.core.errors import ForbiddenError
 from wabi.profiles.models import FamilyProfile, HelperProfile, Profile
 from wabi.profiles.schemas import OwnFamilyProfile, OwnHelperProfile, PhotoUrls, UserSummary
 from wabi.users.models import Role, User
@@ -16,6 +18,13 @@ async def find_profile(session: AsyncSession, *, user: User) -> Profile | None:
     if user.role == Role.HELPER:
         return await session.get(HelperProfile, user.id)
     return await session.get(FamilyProfile, user.id)
+
+
+async def get_own_profile(session: AsyncSession, *, user: User) -> Profile:
+    profile = await find_profile(session, user=user)
+    if profile is None:
+        raise ForbiddenError(ErrorCode.PROFILE_REQUIRED, "The caller must have a profile")
+    return profile
 
 
 async def load_users_with_profiles(
@@ -38,11 +47,14 @@ def build_photo_urls(profile: Profile) -> PhotoUrls:
     return PhotoUrls(photo_url=photo_url, thumbnail_url=f"{photo_url}&size=thumbnail")
 
 
+def is_photo_visible(user: User, *, viewer: User) -> bool:
+    return viewer.is_verified or viewer.id == user.id
+
+
 def build_user_summary(user: User, profile: Profile | None, *, viewer: User) -> UserSummary:
     if profile is None:
         return UserSummary(id=user.id, role=user.role)
-    may_see_photo = viewer.is_verified or viewer.id == user.id
-    photo_urls = build_photo_urls(profile) if may_see_photo else PhotoUrls()
+    photo_urls = build_photo_urls(profile) if is_photo_visible(user, viewer=viewer) else PhotoUrls()
     return UserSummary(
         id=user.id,
         role=user.role,

@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, union_all
+from sqlalchemy import ColumnElement, exists, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from wabi.profiles.models import HelperProfile
 from wabi.safety.models import Block, Report, ReportState
 from wabi.users.models import User, UserStatus, VerificationState
 
@@ -14,10 +15,12 @@ AUTO_PAUSE_REPORTER_COUNT = 3
 
 def build_visibility_filters(viewer_id: UUID) -> list[ColumnElement[bool]]:
     """Return the conditions under which a user, or a user's posts, are listed for the viewer."""
+    profile = aliased(HelperProfile)
     return [
         User.status == UserStatus.ACTIVE,
         User.verification == VerificationState.VERIFIED,
         User.phone.is_not(None),
+        ~exists().where(profile.user_id == User.id, ~profile.is_available),
         ~build_block_condition(viewer_id),
         ~build_auto_pause_condition(),
     ]
