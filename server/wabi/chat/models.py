@@ -1,19 +1,27 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wabi.core.models import CreationTime, Model, PrimaryKey, UserId
 
 
 class Message(Model):
+    """A trigger announces each new row to the API processes and queues the recipient's push."""
+
     __tablename__ = "messages"
     __table_args__ = (
         CheckConstraint("char_length(body) BETWEEN 1 AND 2000", name="body"),
         UniqueConstraint("connection_id", "sequence_number"),
         UniqueConstraint("sender_id", "client_id"),
         Index(None, "sender_id", "sent_at"),
+        Index(
+            "ix_messages_unread",
+            "connection_id",
+            "sender_id",
+            postgresql_where=text("read_at IS NULL"),
+        ),
     )
 
     id: Mapped[PrimaryKey]

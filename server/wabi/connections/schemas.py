@@ -30,6 +30,8 @@ class ConnectionResponse(Schema):
     other_user: UserSummary
     """Only the name after a block or a suspension; not even that after deletion."""
     is_profile_visible: bool
+    is_chat_open: bool
+    """False unless the state is `active`, and while the other user is suspended or detached."""
     job_post_id: UUID | None
     post: PostSummary | None
     distance_km: int | None

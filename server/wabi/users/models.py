@@ -2,6 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 
 from sqlalchemy import CheckConstraint, true
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wabi.core.models import CreationTime, Model, PrimaryKey, build_enum_constraint
@@ -66,3 +67,8 @@ class User(Model):
     @property
     def is_verified(self) -> bool:
         return self.verification == VerificationState.VERIFIED
+
+    @hybrid_property
+    def is_reachable(self) -> bool:
+        """False for a suspended or deleted user, and for one whose number has been detached."""
+        return (self.status == UserStatus.ACTIVE) & (self.phone != None)  # noqa: E711 (also SQL)

@@ -6,6 +6,71 @@ from alembic import op
 revision = "0005"
 down_revision = "0004"
 
+CHECK_CONNECTION_TRANSITION = """
+CREATE FUNCTION check_connection_transition() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF NEW.state <> OLD.state AND (OLD.state, NEW.state) NOT IN (
+        ('requested', 'active'), ('requested', 'declined'), ('requested', 'withdrawn'),
+        ('active', 'ended')
+    ) THEN
+        RAISE check_violation
+            USING MESSAGE = 'state cannot change from ' || OLD.state || ' to ' || NEW.state;
+    END IF;
+    IF (OLD.requester_shared_phone AND NOT NEW.requester_shared_phone)
+        OR (OLD.recipient_shared_phone AND NOT NEW.recipient_shared_phone)
+    THEN
+        RAISE check_violation USING MESSAGE = 'a share flag cannot change from true to false';
+    END IF;
+    RETURN NEW;
+END $$;
+
+CREATE TRIGGER check_connection_transition BEFORE UPDATE ON connections
+    FOR EACH ROW EXECUTE FUNCTION check_connection_transition();
+"""
+
+NOTIFY_CONNECTION_EVENT = """
+CREATE FUNCTION notify_connection_event() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('wabi_events', json_build_object(
+        'type', TG_ARGV[0], 'connection_id', NEW.id,
+        'user_ids', ARRAY[NEW.requester_id, NEW.recipient_id]
+    )::text);
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER notify_connection_changed AFTER INSERT OR UPDATE ON connections
+    FOR EACH ROW EXECUTE FUNCTION notify_connection_event('connection_changed');
+
+CREATE TRIGGER notify_phones_shared AFTER UPDATE ON connections
+    FOR EACH ROW WHEN (
+        NEW.requester_shared_phone AND NEW.recipient_shared_phone
+        AND NOT (OLD.requester_shared_phone AND OLD.recipient_shared_phone)
+    )
+    EXECUTE FUNCTION notify_connection_event('phones_shared');
+"""
+
+NOTIFY_MESSAGE_CREATED = """
+CREATE FUNCTION notify_message_created() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    other_user_id uuid := (
+        SELECT CASE NEW.sender_id WHEN requester_id THEN recipient_id ELSE requester_id END
+        FROM connections WHERE id = NEW.connection_id
+    );
+BEGIN
+    PERFORM pg_notify('wabi_events', json_build_object(
+        'type', 'message_created', 'message_id', NEW.id,
+        'user_ids', ARRAY[NEW.sender_id, other_user_id]
+    )::text);
+    INSERT INTO pending_notifications (user_id, type, record_id)
+        VALUES (other_user_id, 'message_received', NEW.connection_id)
+        ON CONFLICT DO NOTHING;
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER notify_message_created AFTER INSERT ON messages
+    FOR EACH ROW WHEN (NEW.read_at IS NULL) EXECUTE FUNCTION notify_message_created();
+"""
+
 
 def upgrade() -> None:
     op.create_table(
@@ -103,3 +168,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_messages_sender_id_sent_at"), "messages", ["sender_id", "sent_at"], unique=False
     )
+    op.create_index(
+        "ix_messages_unread",
+        "messages",
+        ["connection_id", "sender_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.execute(CHECK_CONNECTION_TRANSITION)
+    op.execute(NOTIFY_CONNECTION_EVENT)
+    op.execute(NOTIFY_MESSAGE_CREATED)
