@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import CheckConstraint, Index, text
+from sqlalchemy import CheckConstraint, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wabi.core.models import CreationTime, Model, PrimaryKey, UserId, build_enum_constraint
@@ -37,7 +37,12 @@ class Verification(Model):
         build_enum_constraint("result", VerificationResult),
         build_enum_constraint("reason", RejectionReason),
         CheckConstraint("(result = 'fail') = (reason IS NOT NULL)", name="fail_has_reason"),
+        CheckConstraint(
+            "result = 'pending' OR NOT requires_issuer_code", name="unconfirmed_is_pending"
+        ),
         Index(None, "user_id", "submitted_at"),
+        Index(None, "decided_at", postgresql_where=text("selfie_path IS NOT NULL")),
+        Index(None, "result", postgresql_where=text("has_registry_photo")),
         Index(
             "uq_verifications_passed_id_number_hash",
             "id_number_hash",
@@ -61,7 +66,16 @@ class Verification(Model):
     # NULL once the images are deleted.
     id_image_path: Mapped[str | None]
     selfie_path: Mapped[str | None]
+    liveness_frame_count: Mapped[int] = mapped_column(server_default="0")
+    has_registry_photo: Mapped[bool] = mapped_column(server_default=false())
+
     provider_ref: Mapped[str]
+    # While this is true the submission is unconfirmed: it expires and costs no attempt.
+    requires_issuer_code: Mapped[bool] = mapped_column(server_default=false())
+    masked_issuer_phone: Mapped[str | None]
+    code_attempt_count: Mapped[int] = mapped_column(server_default="0")
+
+    check_run_count: Mapped[int] = mapped_column(server_default="0")
     result: Mapped[VerificationResult] = mapped_column(
         server_default=VerificationResult.PENDING.value
     )
@@ -71,3 +85,7 @@ class Verification(Model):
     review_requested_at: Mapped[datetime | None]
     moderators_notified_at: Mapped[datetime | None]
     decided_at: Mapped[datetime | None]
+
+    @property
+    def is_awaiting_moderator(self) -> bool:
+        return self.result == VerificationResult.PENDING and self.review_requested_at is not None
