@@ -1,0 +1,82 @@
+import { fetchConnection } from './connection-service';
+import { queryClient } from './query-client';
+import { refreshQueries } from './refresh-queries';
+import { BADGE_COUNTS_QUERY_KEY } from '../hooks/use-badge-counts';
+import { getRevision, isChatOpen } from '../utils/connection';
+
+export const CONNECTION_DETAILS_QUERY_KEY = ['connections', 'detail'];
+const CONNECTION_LISTS_QUERY_KEY = ['connections', 'list'];
+
+// Profiles and posts contain the `connectStatus` of their Connect button.
+const DEPENDENT_QUERY_KEYS = [
+  CONNECTION_LISTS_QUERY_KEY,
+  BADGE_COUNTS_QUERY_KEY,
+  ['users'],
+  ['posts'],
+];
+
+export const getConnectionQueryKey = (connectionId) => [
+  ...CONNECTION_DETAILS_QUERY_KEY,
+  connectionId,
+];
+
+export const getConnectionListQueryKey = (view) => [...CONNECTION_LISTS_QUERY_KEY, view];
+
+const getCachedConnection = (connectionId) =>
+  queryClient.getQueryData(getConnectionQueryKey(connectionId));
+
+const getCachedRevision = (connectionId) => {
+  const cachedConnection = getCachedConnection(connectionId);
+  return cachedConnection ? getRevision(cachedConnection) : -1;
+};
+
+const isStale = (connection) => getRevision(connection) < getCachedRevision(connection.id);
+
+const storeConnection = (connection) => {
+  const queryKey = getConnectionQueryKey(connection.id);
+  // A response in flight can predate a suspension, which hides the number at the same revision.
+  queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, connection);
+};
+
+export const loadConnection = async (connectionId) => {
+  const connection = await fetchConnection(connectionId);
+  return isStale(connection) ? getCachedConnection(connectionId) : connection;
+};
+
+/** Frames arrive in order, so a frame also replaces a cached copy of the same revision. */
+export const applyConnectionUpdate = (connection) => {
+  if (!isStale(connection)) storeConnection(connection);
+};
+
+/** A frame can overtake the response to an action, so a cached copy of the same revision stays. */
+export const applyActionResponse = (connection) => {
+  if (getRevision(connection) > getCachedRevision(connection.id)) storeConnection(connection);
+};
+
+export const applyPhoneReveal = ({ connectionId, phone }) => {
+  const connection = getCachedConnection(connectionId);
+  if (!connection || !isChatOpen(connection)) return;
+
+  storeConnection({
+    ...connection,
+    hasSharedPhone: true,
+    otherHasSharedPhone: true,
+    otherPhone: phone,
+  });
+};
+
+/** Returns the copy in a cached list without its number, because frames do not update lists. */
+export const findListedConnection = (connectionId) => {
+  const connection = queryClient
+    .getQueriesData({ queryKey: CONNECTION_LISTS_QUERY_KEY })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find(({ id }) => id === connectionId);
+  return connection && { ...connection, otherPhone: null };
+};
+
+export const refreshDependentQueries = () => Promise.all(DEPENDENT_QUERY_KEYS.map(refreshQueries));
+
+export const refreshUnreadCounts = () =>
+  Promise.all([getConnectionListQueryKey('active'), BADGE_COUNTS_QUERY_KEY].map(refreshQueries));
