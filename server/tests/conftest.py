@@ -105,6 +105,16 @@ def factory(resources):
 
 
 @pytest.fixture
+async def family(factory):
+    return await factory.create_family()
+
+
+@pytest.fixture
+async def helper(factory):
+    return await factory.create_helper()
+
+
+@pytest.fixture
 def advance_time(time_machine):
     """Move Python's clock forward by a `timedelta`. PostgreSQL's `now()` stays as it is."""
     return lambda duration: time_machine.move_to(get_current_time() + duration)

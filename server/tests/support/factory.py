@@ -10,6 +10,7 @@ from wabi.connections.models import Connection
 from wabi.core.clock import get_current_time
 from wabi.posts.models import JobPost
 from wabi.profiles.models import FamilyProfile, HelperProfile
+from wabi.reviews.models import Review
 from wabi.safety.models import Block, Report
 from wabi.safety.visibility import AUTO_PAUSE_REPORTER_COUNT
 from wabi.users.models import User
@@ -96,6 +97,11 @@ class Factory:
                 requester_id=requester.id, recipient_id=recipient.id, state=state, **times | columns
             )
         )
+
+    async def create_review(self, author, subject, stars=5, **columns):
+        connection = await self.create_connection(author, subject, "ended")
+        ids = {"connection_id": connection.id, "author_id": author.id, "subject_id": subject.id}
+        return await self.save_record(Review(stars=stars, **ids | columns))
 
     async def create_block(self, blocker, blocked):
         return await self.save_record(Block(blocker_id=blocker.id, blocked_id=blocked.id))

@@ -15,8 +15,12 @@ class PushPayload:
     body: str
 
 
+class PushDeliveryError(Exception):
+    """The gateway did not accept the push."""
+
+
 class PushGateway(Protocol):
     async def send_push(
         self, *, token: str, platform: DevicePlatform, payload: PushPayload
     ) -> None:
-        """Send `payload` to one device."""
+        """Send `payload` to one device, or raise PushDeliveryError."""

@@ -1,8 +1,10 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
 from wabi.auth.dependencies import CurrentUser
-from wabi.resources import RequestSession
-from wabi.users import service
+from wabi.resources import AppResources, RequestSession
+from wabi.users import deletion, service
 from wabi.users.schemas import OwnUser, UserUpdate
 
 router = APIRouter(tags=["users"])
@@ -16,3 +18,11 @@ async def get_own_user(session: RequestSession, user: CurrentUser) -> OwnUser:
 @router.patch("/me")
 async def update_own_user(body: UserUpdate, session: RequestSession, user: CurrentUser) -> OwnUser:
     return await service.update_user(session, user=user, changes=body)
+
+
+@router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
+async def delete_account(
+    session: RequestSession, resources: AppResources, user: CurrentUser
+) -> None:
+    """Delete the caller's account. Messages, anonymised reviews, reports and the ID hash stay."""
+    await deletion.delete_account(session, storage=resources.storage, user=user)

@@ -1,0 +1,50 @@
+"""Account deletion. docs/privacy.md lists what it removes and what it keeps."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from wabi.connections.closing import close_connections
+from wabi.core.storage import FileStorage
+from wabi.notifications.models import PendingNotification
+from wabi.posts.models import JobPost
+from wabi.profiles.models import FamilyProfile, HelperProfile
+from wabi.reviews.models import Review
+from wabi.safety.models import Block
+from wabi.users.guards import lock_users
+from wabi.users.models import User, UserStatus
+from wabi.verification.models import Verification, VerificationResult
+
+
+async def delete_account(session: AsyncSession, *, storage: FileStorage, user: User) -> None:
+    await lock_users(session, caller=user)
+    await close_connections(session, user_id=user.id)
+    await _erase_records(session, user.id)
+    user.status = UserStatus.DELETED
+    user.reject_reason = None
+    # A trigger on this column deletes the user's sessions, and with them the device tokens.
+    user.phone = None
+    await session.flush()
+    # Before the commit: if the store fails, the account still exists and the user can retry.
+    await storage.delete_path(f"verifications/{user.id}")
+    await storage.delete_path(f"photos/{user.id}")
+
+
+async def _erase_records(session: AsyncSession, user_id: UUID) -> None:
+    # Only a pass reserves the ID hash, so only its row has to stay.
+    is_passed = Verification.result == VerificationResult.PASS
+    statements = (
+        delete(Verification).filter_by(user_id=user_id).where(~is_passed),
+        update(Verification)
+        .filter_by(user_id=user_id)
+        .values(dob=None, id_image_path=None, selfie_path=None),
+        update(Review).filter_by(author_id=user_id).values(author_id=None, connection_id=None),
+        delete(JobPost).filter_by(family_id=user_id),
+        delete(HelperProfile).filter_by(user_id=user_id),
+        delete(FamilyProfile).filter_by(user_id=user_id),
+        delete(Block).filter_by(blocker_id=user_id),
+        delete(PendingNotification).filter_by(user_id=user_id),
+    )
+    for statement in statements:
+        await session.execute(statement)
