@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 
 from wabi.auth.router import router as auth_router
 from wabi.chat.router import router as chat_router
+from wabi.chat.router import socket_documentation
 from wabi.connections.router import router as connections_router
 from wabi.core.body_limit import BodyLimitMiddleware
 from wabi.core.error_handlers import register_error_handlers
@@ -53,6 +54,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         title="Wabi",
         version=version("wabi-server"),
         lifespan=manage_lifespan,
+        webhooks=socket_documentation,
         # Both documentation pages load scripts from a third party.
         docs_url=None,
         redoc_url=None,

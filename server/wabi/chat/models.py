@@ -1,7 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    SQLColumnExpression,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wabi.core.models import CreationTime, Model, PrimaryKey, UserId
@@ -32,3 +40,7 @@ class Message(Model):
     body: Mapped[str]
     sent_at: Mapped[CreationTime]
     read_at: Mapped[datetime | None]
+
+
+def build_unread_condition(reader_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return (Message.sender_id != reader_id) & Message.read_at.is_(None)

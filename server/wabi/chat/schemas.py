@@ -1,7 +1,14 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from wabi.core.schemas import Schema
+
+MAX_SEQUENCE_NUMBER = 2**31 - 1
+
+SequenceNumber = Annotated[int, Field(ge=0, le=MAX_SEQUENCE_NUMBER)]
 
 
 class MessageResponse(Schema):
@@ -13,3 +20,11 @@ class MessageResponse(Schema):
     body: str
     sent_at: datetime
     read_at: datetime | None
+
+
+class MessageQuery(Schema):
+    after: SequenceNumber = 0
+    """Only messages with a higher sequence number."""
+    before: SequenceNumber = MAX_SEQUENCE_NUMBER
+    """Only messages with a lower sequence number."""
+    cursor: str | None = None
