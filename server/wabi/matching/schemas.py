@@ -49,7 +49,7 @@ class PublicProfile(UserSummary):
     member_since: datetime
     distance_km: int | None
     match: Match | None
-    """Null without `postId`."""
+    """Null unless `postId` is a post of the pair's family that the viewer may see."""
     connect_status: ConnectStatus
 
 

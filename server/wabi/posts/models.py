@@ -1,7 +1,8 @@
 from datetime import date
 from enum import StrEnum, auto
 
-from sqlalchemy import CheckConstraint, Index
+from sqlalchemy import CheckConstraint, Computed, Index
+from sqlalchemy.dialects.postgresql import Range
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wabi.core.models import CreationTime, Model, PrimaryKey, UserId, build_enum_constraint
@@ -9,8 +10,11 @@ from wabi.profiles.models import (
     AreaColumns,
     ScheduleJson,
     ServiceArray,
+    ServiceMask,
     build_area_constraints,
+    build_search_index,
     build_services_constraint,
+    build_week_minutes_column,
 )
 
 
@@ -32,6 +36,19 @@ class JobPost(AreaColumns, Model):
         ),
         CheckConstraint("char_length(notes) <= 500", name="notes"),
         Index(None, "family_id", "created_at"),
+        build_search_index(
+            "ix_job_posts_search",
+            condition="state = 'open'",
+            included_columns=[
+                "created_at",
+                "id",
+                "family_id",
+                "budget_min",
+                "budget_max",
+                "minute_count",
+                "week_minutes",
+            ],
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -45,3 +62,8 @@ class JobPost(AreaColumns, Model):
     notes: Mapped[str] = mapped_column(server_default="")
     state: Mapped[PostState] = mapped_column(server_default=PostState.OPEN.value)
     created_at: Mapped[CreationTime]
+    service_mask: Mapped[ServiceMask]
+    week_minutes: Mapped[list[Range[int]]] = build_week_minutes_column("schedule")
+    minute_count: Mapped[int] = mapped_column(
+        Computed("count_week_minutes(schedule)", persisted=True)
+    )

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from wabi.connections.closing import withdraw_post_requests
 from wabi.core.error_codes import ErrorCode
 from wabi.core.errors import ConflictError, NotFoundError
 from wabi.core.pagination import Page, fetch_newest_first
@@ -68,7 +69,9 @@ async def set_post_state(
     """Change the state. Setting the current state succeeds, so that a retry is harmless."""
     await lock_users(session, caller=family)
     post = await get_own_post(session, family=family, post_id=post_id)
-    if state != PostState.CLOSED:
+    if state == PostState.CLOSED:
+        await withdraw_post_requests(session, post_id=post.id)
+    else:
         _require_unclosed(post)
     post.state = state
     return OwnPost.model_validate(post)
@@ -77,6 +80,7 @@ async def set_post_state(
 async def delete_post(session: AsyncSession, *, family: User, post_id: UUID) -> None:
     await lock_users(session, caller=family)
     post = await get_own_post(session, family=family, post_id=post_id)
+    await withdraw_post_requests(session, post_id=post.id)
     await session.delete(post)
 
 

@@ -3,12 +3,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wabi.connections.models import Connection, ConnectionState
+from wabi.connections.models import Connection
+from wabi.connections.queries import IS_ACTIVE, IS_ENDED, build_pending_condition
 from wabi.core.errors import NotFoundError
 from wabi.safety.visibility import build_block_condition, build_visibility_filters
 from wabi.users.models import User, UserStatus
-
-CONTACT_STATES = (ConnectionState.REQUESTED, ConnectionState.ACTIVE, ConnectionState.ENDED)
 
 
 async def get_visible_user(session: AsyncSession, *, viewer: User, user_id: UUID) -> User:
@@ -36,7 +35,7 @@ def build_contact_condition(
             and_(Connection.requester_id == viewer_id, Connection.recipient_id == User.id),
             and_(Connection.recipient_id == viewer_id, Connection.requester_id == User.id),
         ),
-        Connection.state.in_(CONTACT_STATES),
+        or_(build_pending_condition(), IS_ACTIVE, IS_ENDED),
         *connection_filters,
     )
     return and_(User.status == UserStatus.ACTIVE, ~build_block_condition(viewer_id), has_connection)

@@ -1,9 +1,9 @@
 from enum import StrEnum, auto
 from typing import Annotated, Any
 
-from sqlalchemy import CheckConstraint, true
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, Computed, Index, text, true
+from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, Range
+from sqlalchemy.orm import Mapped, MappedColumn, mapped_column
 
 from wabi.core.models import CreationTime, Model, UserId, build_enum_type
 
@@ -17,8 +17,33 @@ class Service(StrEnum):
     OTHER = auto()
 
 
+# The same bits as in the SQL function `compute_service_mask`.
+SERVICE_BITS = {service: 1 << index for index, service in enumerate(Service)}
+
 ServiceArray = Annotated[list[Service], mapped_column(ARRAY(build_enum_type(Service)))]
+ServiceMask = Annotated[
+    int, mapped_column(Computed("compute_service_mask(services)", persisted=True))
+]
 ScheduleJson = Annotated[list[dict[str, Any]], mapped_column(JSONB)]
+
+
+def build_week_minutes_column(schedule_column_name: str) -> MappedColumn[list[Range[int]]]:
+    """Derive from a schedule its disjoint ranges of minutes since Sunday 00:00."""
+    expression = f"compute_week_minutes({schedule_column_name})"
+    return mapped_column(INT4MULTIRANGE, Computed(expression, persisted=True), deferred=True)
+
+
+def build_search_index(name: str, *, condition: str, included_columns: list[str]) -> Index:
+    """Index what a score threshold bounds. With `included_columns`, ranking skips the table."""
+    return Index(
+        name,
+        "live_in",
+        "service_mask",
+        "lat",
+        "lng",
+        postgresql_include=included_columns,
+        postgresql_where=text(condition),
+    )
 
 
 def build_services_constraint() -> CheckConstraint:
@@ -60,6 +85,18 @@ class HelperProfile(ProfileColumns, Model):
         CheckConstraint("wage_min BETWEEN 1 AND wage_max AND wage_max <= 1000000", name="wage"),
         CheckConstraint("experience_years BETWEEN 0 AND 50", name="experience_years"),
         CheckConstraint("char_length(bio) <= 500", name="bio"),
+        build_search_index(
+            "ix_helper_profiles_search",
+            condition="is_available",
+            included_columns=[
+                "rating_avg",
+                "created_at",
+                "user_id",
+                "wage_min",
+                "wage_max",
+                "week_minutes",
+            ],
+        ),
     )
 
     services: Mapped[ServiceArray]
@@ -70,6 +107,8 @@ class HelperProfile(ProfileColumns, Model):
     experience_years: Mapped[int]
     bio: Mapped[str] = mapped_column(server_default="")
     is_available: Mapped[bool] = mapped_column(server_default=true())
+    service_mask: Mapped[ServiceMask]
+    week_minutes: Mapped[list[Range[int]]] = build_week_minutes_column("availability")
 
 
 class FamilyProfile(ProfileColumns, Model):

@@ -2,18 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select, union_all
+from sqlalchemy import BindParameter, ColumnElement, exists, func, literal_column, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from wabi.profiles.models import HelperProfile
-from wabi.safety.models import Block, Report, ReportState
+from wabi.safety.models import Block, Report
 from wabi.users.models import User, UserStatus, VerificationState
 
 AUTO_PAUSE_REPORTER_COUNT = 3
 
 
-def build_visibility_filters(viewer_id: UUID) -> list[ColumnElement[bool]]:
+def build_visibility_filters(viewer_id: UUID | BindParameter[UUID]) -> list[ColumnElement[bool]]:
     """Return the conditions under which a user, or a user's posts, are listed for the viewer."""
     profile = aliased(HelperProfile)
     return [
@@ -26,7 +26,7 @@ def build_visibility_filters(viewer_id: UUID) -> list[ColumnElement[bool]]:
     ]
 
 
-def build_block_condition(viewer_id: UUID) -> ColumnElement[bool]:
+def build_block_condition(viewer_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """True when either of the user and the viewer has blocked the other."""
     return User.id.in_(
         union_all(
@@ -44,7 +44,8 @@ def build_auto_pause_condition() -> ColumnElement[bool]:
         .join(reporter, reporter.id == Report.reporter_id)
         .where(
             Report.subject_id == User.id,
-            Report.state == ReportState.OPEN,
+            # A prepared statement can use the partial index only if the state is a literal.
+            Report.state == literal_column("'open'"),
             reporter.verification == VerificationState.VERIFIED,
         )
         .correlate(User)

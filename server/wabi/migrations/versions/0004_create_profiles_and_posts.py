@@ -7,8 +7,37 @@ from sqlalchemy.dialects import postgresql
 revision = "0004"
 down_revision = "0003"
 
+# The generated columns call these. A week has 10080 minutes and starts on Sunday at 00:00.
+SEARCH_COLUMN_FUNCTIONS = """
+CREATE FUNCTION compute_service_mask(services text[]) RETURNS int IMMUTABLE RETURN (
+    SELECT bit_or(1 << (array_position(
+        '{cooking,childcare,eldercare,cleaning,laundry,other}', service
+    ) - 1))
+    FROM unnest(services) AS service
+);
+
+CREATE FUNCTION compute_week_minute(day int, clock_time time) RETURNS int IMMUTABLE
+RETURN day * 1440 + date_part('epoch', clock_time)::int / 60;
+
+CREATE FUNCTION compute_week_minutes(schedule jsonb) RETURNS int4multirange IMMUTABLE RETURN (
+    SELECT range_agg(int4range(
+        compute_week_minute(day + day_offset, start),
+        compute_week_minute(day + day_offset + ("end" < start)::int, "end")
+    )) * '{[0,10080)}'
+    FROM jsonb_to_recordset(schedule) AS intervals(day int, start time, "end" time),
+        -- The previous week's Saturday night reaches into this week's Sunday.
+        unnest(ARRAY[0, -7]) AS day_offset
+);
+
+CREATE FUNCTION count_week_minutes(schedule jsonb) RETURNS int IMMUTABLE RETURN (
+    SELECT sum(upper(minutes) - lower(minutes))
+    FROM unnest(compute_week_minutes(schedule)) AS minutes
+);
+"""
+
 
 def upgrade() -> None:
+    op.execute(SEARCH_COLUMN_FUNCTIONS)
     op.create_table(
         "helper_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -21,6 +50,18 @@ def upgrade() -> None:
         sa.Column("experience_years", sa.Integer(), nullable=False),
         sa.Column("bio", sa.Text(), server_default="", nullable=False),
         sa.Column("is_available", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column(
+            "service_mask",
+            sa.Integer(),
+            sa.Computed("compute_service_mask(services)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "week_minutes",
+            postgresql.INT4MULTIRANGE(),
+            sa.Computed("compute_week_minutes(availability)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("photo_path", sa.Text(), nullable=True),
         sa.Column("rating_avg", sa.Double(), server_default="0", nullable=False),
         sa.Column("rating_count", sa.Integer(), server_default="0", nullable=False),
@@ -63,6 +104,20 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_helper_profiles_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_helper_profiles")),
+    )
+    op.create_index(
+        "ix_helper_profiles_search",
+        "helper_profiles",
+        ["live_in", "service_mask", "lat", "lng"],
+        postgresql_include=[
+            "rating_avg",
+            "created_at",
+            "user_id",
+            "wage_min",
+            "wage_max",
+            "week_minutes",
+        ],
+        postgresql_where=sa.text("is_available"),
     )
     op.create_table(
         "family_profiles",
@@ -111,6 +166,24 @@ def upgrade() -> None:
         sa.Column("notes", sa.Text(), server_default="", nullable=False),
         sa.Column("state", sa.String(length=32), server_default="open", nullable=False),
         sa.Column(
+            "service_mask",
+            sa.Integer(),
+            sa.Computed("compute_service_mask(services)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "week_minutes",
+            postgresql.INT4MULTIRANGE(),
+            sa.Computed("compute_week_minutes(schedule)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "minute_count",
+            sa.Integer(),
+            sa.Computed("count_week_minutes(schedule)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
             "created_at",
             sa.DateTime(timezone=True),
             server_default=sa.text("now()"),
@@ -148,4 +221,19 @@ def upgrade() -> None:
         "job_posts",
         ["family_id", "created_at"],
         unique=False,
+    )
+    op.create_index(
+        "ix_job_posts_search",
+        "job_posts",
+        ["live_in", "service_mask", "lat", "lng"],
+        postgresql_include=[
+            "created_at",
+            "id",
+            "family_id",
+            "budget_min",
+            "budget_max",
+            "minute_count",
+            "week_minutes",
+        ],
+        postgresql_where=sa.text("state = 'open'"),
     )
