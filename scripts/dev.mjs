@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import {
   checkServerPrerequisites,
   exitWithError,
+  loadServerEnvironment,
   startExpo,
   startServer,
   stopProcesses,
@@ -20,6 +21,7 @@ const requireFreePort = async (variableName, defaultPort) => {
   return String(port);
 };
 
+loadServerEnvironment();
 checkServerPrerequisites();
 const apiPort = await requireFreePort('API_PORT', 8000);
 const metroPort = await requireFreePort('METRO_PORT', 8081);

@@ -9,6 +9,7 @@ import serveStatic from 'serve-handler';
 
 import {
   checkServerPrerequisites,
+  loadServerEnvironment,
   runExpo,
   startServer,
   stopProcesses,
@@ -17,6 +18,7 @@ import {
 } from './processes.mjs';
 import { getDatabaseUrl, runSql } from '../e2e/support/database.mjs';
 
+loadServerEnvironment();
 checkServerPrerequisites();
 stopProcessesOnSignal();
 
@@ -40,7 +42,7 @@ const server = startServer({
 });
 
 try {
-  await runExpo(['export', 'dev', '--platform', 'web', '--output-dir', previewDirectory]);
+  await runExpo(['export', '--platform', 'web', '--output-dir', previewDirectory, 'dev']);
   if (!(await waitForApi(apiUrl, server))) throw new Error('The dev server exited during startup');
   console.log(`Ready: preview=http://127.0.0.1:${previewPort} api=${apiUrl} db=${databaseUrl}`);
   await once(server, 'exit');

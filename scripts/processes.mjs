@@ -1,5 +1,7 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
@@ -27,6 +29,11 @@ const startProcess = (command, args, { cwd, env, stdio = ['ignore', 'inherit', '
 export const exitWithError = (message) => {
   console.error(message);
   process.exit(1);
+};
+
+export const loadServerEnvironment = () => {
+  const environmentFile = path.join(SERVER_DIRECTORY, '.env');
+  if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
 };
 
 export const checkServerPrerequisites = () => {
