@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { isUnavailable } from '../preview-options';
 import { renderScene } from './fake-images';
-import { ID_CARD_SCENE, PORTRAIT_SCENE } from './scenes';
+import { createSceneUri, ID_CARD_SCENE, PORTRAIT_SCENE } from './scenes';
 
 const PHOTO_SCALE = 4;
 const SCENE_STYLE = { position: 'absolute', width: '100%', height: '100%' };
@@ -27,7 +27,7 @@ const FakeCameraView = ({ ref, facing, onReady, onError, style }) => {
 
   return (
     <View style={style}>
-      <img ref={sceneRef} src={scene} alt="" style={SCENE_STYLE} />
+      <img ref={sceneRef} src={createSceneUri(scene, SCENE_STYLE)} alt="" style={SCENE_STYLE} />
     </View>
   );
 };

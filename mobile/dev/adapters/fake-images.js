@@ -1,3 +1,5 @@
+import { createSceneUri } from './scenes';
+
 const loadImage = async (uri) => {
   const image = document.createElement('img');
   image.src = uri;
@@ -12,8 +14,8 @@ const drawJpeg = async ({ width, height, quality }, draw) => {
   return { uri: URL.createObjectURL(blob), width, height, byteSize: blob.size };
 };
 
-export const renderScene = async (sceneUri, { width, height }) => {
-  const image = await loadImage(sceneUri);
+export const renderScene = async (scene, { width, height }) => {
+  const image = await loadImage(createSceneUri(scene, { width, height }));
   return drawJpeg({ width, height }, (context) => context.drawImage(image, 0, 0, width, height));
 };
 

@@ -21,21 +21,17 @@ const ID_CARD = `
     stroke-linecap="round"/>
   <rect x="134" y="152" width="164" height="18" rx="4" fill="#7C9084"/>`;
 
-// The background extends past the view box, so that a scene fills any aspect ratio.
-const createScene = ({ viewBox, background, content }) =>
-  `data:image/svg+xml;base64,${btoa(`
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">
-      <rect x="-2000" y="-2000" width="4000" height="4000" fill="${background}"/>${content}
-    </svg>`)}`;
-
-export const ID_CARD_SCENE = createScene({
+export const ID_CARD_SCENE = {
   viewBox: '-40 -20 400 240',
   background: '#2B2622',
   content: ID_CARD,
-});
+};
 
-export const PORTRAIT_SCENE = createScene({
-  viewBox: '-30 -30 60 74',
-  background: '#CBD8CF',
-  content: PERSON,
-});
+export const PORTRAIT_SCENE = { viewBox: '-30 -30 60 74', background: '#CBD8CF', content: PERSON };
+
+// The background extends past the view box, so that a scene fills any aspect ratio.
+export const createSceneUri = ({ viewBox, background, content }, { width, height }) =>
+  `data:image/svg+xml;base64,${btoa(`
+    <svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${viewBox}">
+      <rect x="-2000" y="-2000" width="4000" height="4000" fill="${background}"/>${content}
+    </svg>`)}`;
