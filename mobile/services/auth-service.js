@@ -3,11 +3,19 @@ import { endSession } from './session-service';
 import { readUnrevokedTokens, writeUnrevokedTokens } from './token-storage';
 import { useAuthStore } from '../stores/auth-store';
 
-export const requestCode = async ({ phone, language }) =>
-  (await apiClient.post('/auth/request-code', { phone, language })).data;
+/** @typedef {import('../types/api').components['schemas']} Schemas */
 
-export const verifyCode = async ({ phone, code, idNumber, detachAccount }) =>
-  (await apiClient.post('/auth/verify', { phone, code, idNumber, detachAccount })).data;
+/**
+ * @param {Schemas['CodeRequest']} body
+ * @returns {Promise<Schemas['CodeResponse']>}
+ */
+export const requestCode = async (body) => (await apiClient.post('/auth/request-code', body)).data;
+
+/**
+ * @param {Schemas['SignInRequest']} body
+ * @returns {Promise<Schemas['SignInResponse']>}
+ */
+export const verifyCode = async (body) => (await apiClient.post('/auth/verify', body)).data;
 
 /** Returns whether the server has stopped accepting `token`. */
 const revokeToken = async (token) => {

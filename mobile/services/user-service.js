@@ -1,10 +1,21 @@
 import { apiClient } from './api-client';
 
-export const createUser = async ({ role, language }) =>
-  (await apiClient.post('/users', { role, language })).data;
+/** @typedef {import('../types/api').components['schemas']} Schemas */
 
+/**
+ * @param {Schemas['RegistrationRequest']} body
+ * @returns {Promise<Schemas['SessionResponse']>}
+ */
+export const createUser = async (body) => (await apiClient.post('/users', body)).data;
+
+/** @returns {Promise<Schemas['OwnUser']>} */
 export const fetchMe = async () => (await apiClient.get('/me')).data;
 
-export const updateMe = async (changes) => (await apiClient.patch('/me', changes)).data;
+/**
+ * @param {Schemas['UserUpdate']} body
+ * @returns {Promise<Schemas['OwnUser']>}
+ */
+export const updateMe = async (body) => (await apiClient.patch('/me', body)).data;
 
+/** @returns {Promise<Schemas['BadgeCounts']>} */
 export const fetchBadgeCounts = async () => (await apiClient.get('/me/badge-counts')).data;

@@ -11,6 +11,9 @@ import Text from '../ui/text';
 
 const isValidPhone = (text) => normalizePhoneNumber(text) !== null;
 
+// Autofill and contacts supply the international form, whose prefix is already beside the field.
+const removeCountryPrefix = (text) => text.replace(/^\+251\s*/, '');
+
 const PhoneField = ({ control, name, onSubmit }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -27,6 +30,7 @@ const PhoneField = ({ control, name, onSubmit }) => {
           control={control}
           name={name}
           rules={{ validate: (value) => isValidPhone(value) || t('errors.invalid_phone_number') }}
+          formatValue={removeCountryPrefix}
           aria-label={t('auth.signIn.phoneLabel')}
           placeholder="911 23 45 67"
           inputMode="tel"

@@ -55,9 +55,10 @@ const CodeScreen = ({ navigation, route }) => {
     if (error.code === 'id_number_required') {
       verifyCode.reset();
       navigation.navigate('ConfirmAccount', credentials);
-    } else {
-      playErrorHaptic();
+      return;
     }
+    playErrorHaptic();
+    if (error.code === 'wrong_code') setCode('');
   };
 
   const submitCode = (completeCode) =>

@@ -1,34 +1,32 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import AuthHeading from '../../components/auth/auth-heading';
 import PhoneField from '../../components/auth/phone-field';
-import Mark from '../../components/illustrations/mark';
 import ErrorNotice from '../../components/system/error-notice';
 import Banner from '../../components/ui/banner';
 import Button from '../../components/ui/button';
 import Chip from '../../components/ui/chip';
+import Header from '../../components/ui/header';
 import Screen from '../../components/ui/screen';
 import { LANGUAGES } from '../../constants/languages';
 import { SPACING } from '../../constants/theme';
 import { useRequestCode } from '../../hooks/use-auth';
 import { normalizePhoneNumber } from '../../utils/phone-number';
 
-const SignInHeader = ({ onChangeLanguage }) => {
+const LanguageChip = ({ onPress }) => {
   const { t, i18n } = useTranslation();
 
   return (
-    <View style={styles.header}>
-      <Mark size={36} />
-      <Chip
-        icon="language"
-        label={LANGUAGES.find(({ code }) => code === i18n.language).name}
-        trailingIcon="chevron-down"
-        accessibilityHint={t('auth.language.title')}
-        onPress={onChangeLanguage}
-      />
-    </View>
+    <Chip
+      icon="language"
+      label={LANGUAGES.find(({ code }) => code === i18n.language).name}
+      trailingIcon="chevron-down"
+      accessibilityHint={t('auth.language.title')}
+      onPress={onPress}
+      style={styles.languageChip}
+    />
   );
 };
 
@@ -50,7 +48,7 @@ const SignInScreen = ({ navigation }) => {
     <Screen
       scrollable
       background="surface"
-      header={<SignInHeader onChangeLanguage={() => navigation.navigate('Language')} />}
+      header={<Header right={<LanguageChip onPress={() => navigation.navigate('Language')} />} />}
       footer={
         <Button
           label={t('auth.signIn.submit')}
@@ -60,7 +58,11 @@ const SignInScreen = ({ navigation }) => {
       }
     >
       <AuthHeading icon="call" title={t('auth.signIn.title')} message={t('auth.signIn.message')} />
-      <PhoneField control={control} name="phone" onSubmit={submitPhone} />
+      <PhoneField
+        control={control}
+        name="phone"
+        onSubmit={requestCode.isPending ? undefined : submitPhone}
+      />
       <ErrorNotice error={requestCode.error} />
       {retryAt && (
         <Button
@@ -82,13 +84,7 @@ const SignInScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  header: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
+  languageChip: { marginRight: SPACING.md },
   safetyLink: { marginBottom: -SPACING.lg, marginTop: 'auto' },
 });
 

@@ -56,6 +56,14 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('clears a wrong code for the next attempt', async () => {
+  mockApi.onPost('/auth/verify').reply(400, createRefusal('wrong_code'));
+
+  await enterCode('481516');
+
+  await waitFor(() => expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(''));
+});
+
 it('submits the same code again after a timeout', async () => {
   mockApi.onPost('/auth/verify').timeout();
   const user = await enterCode('481516');

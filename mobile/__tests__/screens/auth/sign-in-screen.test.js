@@ -28,6 +28,14 @@ it.each([
   expect(getRequestBodies('post', '/auth/request-code')).toEqual([{ phone, language: 'en' }]);
 });
 
+it('does not repeat the prefix of an autofilled number', async () => {
+  const { user } = await renderScreen(SignInScreen, { me: null });
+
+  await user.paste(screen.getByLabelText('Phone number'), '+251 911234567');
+
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('911234567');
+});
+
 it('opens the code screen after the code is sent', async () => {
   await submitPhone('0911234567');
 
