@@ -1,6 +1,8 @@
 import { getLocales } from 'expo-localization';
 
+import openApiDocument from '../../../server/openapi.json';
 import { getDeviceLanguage, i18n } from '../../locales';
+import { findKeyReferences } from '../support/translation-keys';
 
 const flattenTranslations = (node, prefix = '') =>
   Object.entries(node).flatMap(([key, value]) =>
@@ -32,6 +34,29 @@ describe.each(['am', 'om', 'ti'])('the %s translation', (language) => {
   });
 });
 
+describe('the translation keys', () => {
+  const areaNames = Object.keys(i18n.getResourceBundle('en', 'translation'));
+  const { literalKeys, keyPrefixes } = findKeyReferences(areaNames);
+  const keys = getKeys('en').map((key) => key.replace(/_(zero|one|other)$/, ''));
+
+  it('include each key that the code uses', () => {
+    expect(literalKeys.filter((key) => !keys.includes(key))).toEqual([]);
+  });
+
+  it('are all used by the code', () => {
+    const isUsed = (key) =>
+      literalKeys.includes(key) || keyPrefixes.some((prefix) => key.startsWith(prefix));
+
+    expect(keys.filter((key) => !isUsed(key))).toEqual([]);
+  });
+
+  it("include each of the server's error codes", () => {
+    const errorCodes = openApiDocument.components.schemas.ErrorCode.enum;
+
+    expect(errorCodes.filter((code) => !keys.includes(`errors.${code}`))).toEqual([]);
+  });
+});
+
 describe('i18n', () => {
   const createAmharicInstance = (englishResources) => {
     const instance = i18n.cloneInstance({ lng: 'am', forkResourceStore: true, initAsync: false });
@@ -45,7 +70,7 @@ describe('i18n', () => {
     expect(instance.t('englishOnly')).toBe('Only in English');
   });
 
-  it.each(["Ga'aa", 'A & <B>', '$t(common.save)'])('interpolates %s as typed', (name) => {
+  it.each(["Ga'aa", 'A & <B>', '$t(common.continue)'])('interpolates %s as typed', (name) => {
     const instance = createAmharicInstance({ greeting: 'Selam, {{name}}' });
 
     expect(instance.t('greeting', { name })).toBe(`Selam, ${name}`);
