@@ -29,6 +29,7 @@ const Input = ({
   label,
   hint,
   error,
+  invalid = Boolean(error),
   prefix,
   suffix,
   characterLimit,
@@ -59,7 +60,7 @@ const Input = ({
   return (
     <View style={[styles.field, style]}>
       {label && <Text variant="label">{label}</Text>}
-      <View style={[styles.box, getFieldStyle(colors, { isFocused, isInvalid: Boolean(error) })]}>
+      <View style={[styles.box, getFieldStyle(colors, { isFocused, isInvalid: invalid })]}>
         <Accessory content={prefix} />
         <TextInput
           aria-label={label}

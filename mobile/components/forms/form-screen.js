@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { SectionViewsContext } from './form-section';
+import { useScrollToError } from './use-scroll-to-error';
+import { useIsOnline } from '../../hooks/use-is-online';
+import { useUnsavedChanges } from '../../hooks/use-unsaved-changes';
+import { setFieldErrors } from '../../utils/error-message';
+import { playErrorHaptic } from '../../utils/haptics';
+import ErrorNotice from '../system/error-notice';
+import Button from '../ui/button';
+import ConfirmSheet from '../ui/confirm-sheet';
+import Screen from '../ui/screen';
+import Text from '../ui/text';
+
+/** `onSubmit` receives the valid values and returns a promise, whose result `onSaved` receives. */
+const FormScreen = ({ form, header, submitLabel, onSubmit, onSaved, children }) => {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { sheetProps, allowLeaving } = useUnsavedChanges(isDirty);
+  const { scrollRef, sectionViews, scrollToError } = useScrollToError();
+  const [submitError, setSubmitError] = useState(null);
+
+  const showErrors = (errorsByField) => {
+    playErrorHaptic();
+    scrollToError(errorsByField);
+  };
+
+  const saveValues = async (values) => {
+    try {
+      const result = await onSubmit(values);
+      // The user can leave while the request is in flight; `onSaved` must not navigate then.
+      if (!scrollRef.current) return;
+      allowLeaving();
+      onSaved(result);
+    } catch (error) {
+      setSubmitError(error);
+      setFieldErrors(error, form.setError, t);
+      showErrors(error.fields ?? {});
+    }
+  };
+
+  const submitForm = () => {
+    Keyboard.dismiss();
+    setSubmitError(null);
+    return form.handleSubmit(saveValues, showErrors)();
+  };
+
+  const footer = (
+    <>
+      {isOnline ? (
+        <ErrorNotice error={submitError} />
+      ) : (
+        <Text variant="secondary" align="center">
+          {t('profile.form.offline')}
+        </Text>
+      )}
+      <Button
+        label={submitLabel}
+        loading={isSubmitting}
+        disabled={!isOnline}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <Screen scrollable scrollRef={scrollRef} header={header} footer={footer}>
+        <SectionViewsContext value={sectionViews}>{children}</SectionViewsContext>
+      </Screen>
+      <ConfirmSheet {...sheetProps} />
+    </>
+  );
+};
+
+export default FormScreen;

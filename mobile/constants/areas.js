@@ -1,0 +1,55 @@
+/** Approximate centres of Addis Ababa's sub-cities. © OpenStreetMap contributors, ODbL. */
+export const SUB_CITIES = [
+  { name: 'Addis Ketema', lat: 9.037, lng: 38.728 },
+  { name: 'Akaki Kality', lat: 8.899, lng: 38.81 },
+  { name: 'Arada', lat: 9.036, lng: 38.752 },
+  { name: 'Bole', lat: 8.982, lng: 38.838 },
+  { name: 'Gullele', lat: 9.072, lng: 38.733 },
+  { name: 'Kirkos', lat: 9.003, lng: 38.758 },
+  { name: 'Kolfe Keranio', lat: 9.018, lng: 38.69 },
+  { name: 'Lemi Kura', lat: 9.027, lng: 38.878 },
+  { name: 'Lideta', lat: 9.011, lng: 38.729 },
+  { name: 'Nifas Silk-Lafto', lat: 8.978, lng: 38.752 },
+  { name: 'Yeka', lat: 9.049, lng: 38.828 },
+];
+
+/** Town centres from GeoNames (geonames.org), CC BY 4.0. */
+export const TOWNS = [
+  { name: 'Dire Dawa', lat: 9.593, lng: 41.866 },
+  { name: 'Mekelle', lat: 13.497, lng: 39.475 },
+  { name: 'Adama', lat: 8.55, lng: 39.267 },
+  { name: 'Gondar', lat: 12.6, lng: 37.467 },
+  { name: 'Hawassa', lat: 7.062, lng: 38.476 },
+  { name: 'Bahir Dar', lat: 11.594, lng: 37.391 },
+  { name: 'Dessie', lat: 11.133, lng: 39.633 },
+  { name: 'Jimma', lat: 7.673, lng: 36.834 },
+  { name: 'Jigjiga', lat: 9.35, lng: 42.8 },
+  { name: 'Shashemene', lat: 7.2, lng: 38.6 },
+  { name: 'Bishoftu', lat: 8.752, lng: 38.978 },
+  { name: 'Wolaita Sodo', lat: 6.86, lng: 37.762 },
+  { name: 'Arba Minch', lat: 6.033, lng: 37.55 },
+  { name: 'Hosaena', lat: 7.55, lng: 37.854 },
+  { name: 'Harar', lat: 9.314, lng: 42.118 },
+  { name: 'Dilla', lat: 6.417, lng: 38.317 },
+  { name: 'Nekemte', lat: 9.083, lng: 36.55 },
+  { name: 'Debre Birhan', lat: 9.68, lng: 39.533 },
+  { name: 'Debre Markos', lat: 10.35, lng: 37.733 },
+  { name: 'Asella', lat: 7.95, lng: 39.133 },
+  { name: 'Kombolcha', lat: 11.082, lng: 39.743 },
+  { name: 'Debre Tabor', lat: 11.85, lng: 38.017 },
+  { name: 'Adigrat', lat: 14.277, lng: 39.462 },
+  { name: 'Woldia', lat: 11.828, lng: 39.592 },
+  { name: 'Sebeta', lat: 8.917, lng: 38.617 },
+  { name: 'Burayu', lat: 9.035, lng: 38.661 },
+  { name: 'Shire', lat: 14.103, lng: 38.283 },
+  { name: 'Ambo', lat: 8.983, lng: 37.85 },
+  { name: 'Aksum', lat: 14.121, lng: 38.723 },
+  { name: 'Bale Robe', lat: 7.123, lng: 40.004 },
+  { name: 'Gambela', lat: 8.25, lng: 34.583 },
+  { name: 'Assosa', lat: 10.067, lng: 34.533 },
+  { name: 'Semera', lat: 11.793, lng: 41.006 },
+  { name: 'Bonga', lat: 7.289, lng: 36.242 },
+];
+
+/** `name` is the value that the server stores, and the key in each areas.json. */
+export const AREAS = [...SUB_CITIES, ...TOWNS];

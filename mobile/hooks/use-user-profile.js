@@ -1,0 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchUserProfile } from '../services/profile-service';
+
+/** With `postId`, the profile includes its match with that post. */
+export const useUserProfile = (userId, postId) =>
+  useQuery({
+    queryKey: ['users', userId, 'profile', postId ?? null],
+    queryFn: () => fetchUserProfile(userId, postId),
+  });

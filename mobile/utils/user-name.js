@@ -1,0 +1,1 @@
+export const formatUserName = (user, t) => user?.displayName ?? t('profile.deletedUser');
