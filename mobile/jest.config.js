@@ -2,6 +2,7 @@
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
+  '@iconify-icons',
   '@react-navigation',
   '@shopify/flash-list',
   'standard-navigation',
