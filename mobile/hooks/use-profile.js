@@ -16,32 +16,39 @@ export const useCacheProfile = () => {
   };
 };
 
+/** Takes `{ photo }`: uploads `photo`, or deletes the saved photo when it is null. */
+export const useChangePhoto = () => {
+  const { images } = usePlatform();
+  const cacheProfile = useCacheProfile();
+  return useMutation({
+    mutationFn: async ({ photo }) =>
+      photo ? uploadPhoto(await images.createUploadPart(photo, 'photo.jpg')) : deletePhoto(),
+    onSuccess: cacheProfile,
+  });
+};
+
 /**
  * Saves `profile`, then applies `photoChange`, which the server accepts only for a saved profile.
  * Resolves to `{ me, photoError }`. After a `photoError` nothing is cached, so that onboarding
  * stays open for a retry.
  */
 export const useSaveProfile = () => {
-  const { images } = usePlatform();
+  const changePhoto = useChangePhoto();
   const cacheProfile = useCacheProfile();
-
-  const applyPhotoChange = async ({ photo }) =>
-    photo ? uploadPhoto(await images.createUploadPart(photo, 'photo.jpg')) : deletePhoto();
-
   return useMutation({
     mutationFn: async ({ profile, photoChange }) => {
       const me = await saveProfile(profile);
-      if (!photoChange) return { me };
+      if (!photoChange) {
+        cacheProfile(me);
+        return { me };
+      }
       try {
-        return { me: await applyPhotoChange(photoChange) };
+        return { me: await changePhoto.mutateAsync(photoChange) };
       } catch (photoError) {
         return { me, photoError };
       }
     },
     scope: { id: 'me' },
-    onSuccess: ({ me, photoError }) => {
-      if (!photoError) cacheProfile(me);
-    },
   });
 };
 

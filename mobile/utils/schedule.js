@@ -49,16 +49,17 @@ const buildIntervals = (minutes) => {
     });
 };
 
-/** Returns the fraction of `interval` that `minutes`, a result of `collectMinutes`, covers. */
-export const computeCoverage = (minutes, interval) => {
+/** Returns how much of `interval` the set `minutes` covers: 'full', 'partial' or 'none'. */
+export const getCoverage = (minutes, interval) => {
   const intervalMinutes = listMinutes(interval);
-  return intervalMinutes.filter((minute) => minutes.has(minute)).length / intervalMinutes.length;
+  if (intervalMinutes.every((minute) => minutes.has(minute))) return 'full';
+  return intervalMinutes.some((minute) => minutes.has(minute)) ? 'partial' : 'none';
 };
 
 /** Removes `interval` if it is fully covered and adds it otherwise. No other minute changes. */
 export const toggleInterval = (intervals, interval) => {
   const minutes = collectMinutes(intervals);
-  const isCovered = computeCoverage(minutes, interval) === 1;
+  const isCovered = getCoverage(minutes, interval) === 'full';
   for (const minute of listMinutes(interval)) {
     if (isCovered) minutes.delete(minute);
     else minutes.add(minute);

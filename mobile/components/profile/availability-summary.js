@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
@@ -37,7 +38,13 @@ const WeekStrip = ({ days }) => {
 };
 
 const AvailabilitySummary = ({ intervals }) => {
+  const { t } = useTranslation();
   const { formatWeekdays, formatTimeRange } = useFormatters();
+
+  const formatHours = (start, end) =>
+    start === '00:00' && end === '24:00'
+      ? t('profile.schedule.allDay')
+      : formatTimeRange(start, end);
 
   return (
     <>
@@ -46,7 +53,7 @@ const AvailabilitySummary = ({ intervals }) => {
         {groupIntervals(intervals).map(({ days, start, end }) => (
           <View key={`${start}-${end}`} accessible style={styles.row}>
             <Text variant="label">{formatWeekdays(days)}</Text>
-            <Text variant="secondary">{formatTimeRange(start, end)}</Text>
+            <Text variant="secondary">{formatHours(start, end)}</Text>
           </View>
         ))}
       </View>

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AVAILABILITY_PRESETS } from '../../../constants/availability';
+import { SPACING } from '../../../constants/theme';
+import { expandGroups } from '../../../utils/schedule';
+import Chip from '../../ui/chip';
+
+const serializeIntervals = (intervals) =>
+  intervals
+    .map(({ day, start, end }) => `${day} ${start} ${end}`)
+    .sort()
+    .join();
+
+const AvailabilityPresets = ({ intervals, onChange }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.chips}>
+      {Object.entries(AVAILABILITY_PRESETS).map(([name, group]) => {
+        const presetIntervals = expandGroups([group]);
+        const isSelected = serializeIntervals(presetIntervals) === serializeIntervals(intervals);
+        return (
+          <Chip
+            key={name}
+            label={t(`profile.schedule.presets.${name}`)}
+            selected={isSelected}
+            onPress={() => onChange(isSelected ? [] : presetIntervals)}
+            style={styles.chip}
+          />
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  chip: { flexGrow: 1, minWidth: '47%', paddingHorizontal: SPACING.sm },
+});
+
+export default AvailabilityPresets;
