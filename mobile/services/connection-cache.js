@@ -1,11 +1,11 @@
 import { fetchConnection } from './connection-service';
 import { queryClient } from './query-client';
 import { refreshQueries } from './refresh-queries';
-import { BADGE_COUNTS_QUERY_KEY } from '../hooks/use-badge-counts';
-import { getRevision, isChatOpen } from '../utils/connection';
+import { getRevision } from '../utils/connection';
 
 export const CONNECTION_DETAILS_QUERY_KEY = ['connections', 'detail'];
 const CONNECTION_LISTS_QUERY_KEY = ['connections', 'list'];
+const BADGE_COUNTS_QUERY_KEY = ['badge-counts'];
 
 // Profiles and posts contain the `connectStatus` of their Connect button.
 const DEPENDENT_QUERY_KEYS = [
@@ -39,6 +39,11 @@ const storeConnection = (connection) => {
   queryClient.setQueryData(queryKey, connection);
 };
 
+export const refreshDependentQueries = () => Promise.all(DEPENDENT_QUERY_KEYS.map(refreshQueries));
+
+export const refreshUnreadCounts = () =>
+  Promise.all([getConnectionListQueryKey('active'), BADGE_COUNTS_QUERY_KEY].map(refreshQueries));
+
 export const loadConnection = async (connectionId) => {
   const connection = await fetchConnection(connectionId);
   return isStale(connection) ? getCachedConnection(connectionId) : connection;
@@ -46,7 +51,13 @@ export const loadConnection = async (connectionId) => {
 
 /** Frames arrive in order, so a frame also replaces a cached copy of the same revision. */
 export const applyConnectionUpdate = (connection) => {
-  if (!isStale(connection)) storeConnection(connection);
+  if (isStale(connection)) return;
+
+  const previous = getCachedConnection(connection.id);
+  storeConnection(connection);
+  // Most updates of an open chat only carry a new `unreadCount`, which no profile or post shows.
+  if (previous?.isChatOpen && connection.isChatOpen) refreshUnreadCounts();
+  else refreshDependentQueries();
 };
 
 /** A frame can overtake the response to an action, so a cached copy of the same revision stays. */
@@ -56,7 +67,7 @@ export const applyActionResponse = (connection) => {
 
 export const applyPhoneReveal = ({ connectionId, phone }) => {
   const connection = getCachedConnection(connectionId);
-  if (!connection || !isChatOpen(connection)) return;
+  if (!connection?.isChatOpen) return;
 
   storeConnection({
     ...connection,
@@ -75,8 +86,3 @@ export const findListedConnection = (connectionId) => {
     .find(({ id }) => id === connectionId);
   return connection && { ...connection, otherPhone: null };
 };
-
-export const refreshDependentQueries = () => Promise.all(DEPENDENT_QUERY_KEYS.map(refreshQueries));
-
-export const refreshUnreadCounts = () =>
-  Promise.all([getConnectionListQueryKey('active'), BADGE_COUNTS_QUERY_KEY].map(refreshQueries));

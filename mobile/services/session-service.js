@@ -4,12 +4,16 @@ import { clearCache, startCachePersistence } from './cache-persistence';
 import { queryClient } from './query-client';
 import { deleteToken, readToken, writeToken } from './token-storage';
 import { useAuthStore } from '../stores/auth-store';
+import { resetChatStore } from '../stores/chat-store';
+import { clearOutbox } from '../stores/outbox-store';
 
 export const ME_QUERY_KEY = ['me'];
 
 /** Deletes everything that belongs to one user, because phones are often shared. */
 const clearUserData = async () => {
   await clearCache();
+  resetChatStore();
+  await clearOutbox();
   await Image.clearDiskCache();
 };
 

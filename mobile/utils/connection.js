@@ -10,9 +10,6 @@ export const getRevision = ({ state, hasSharedPhone, otherHasSharedPhone }) => {
   return Infinity;
 };
 
-/** A connection stays `active` while the other user is suspended, but their profile is hidden. */
-export const isChatOpen = ({ state, isProfileVisible }) => state === 'active' && isProfileVisible;
-
 export const isReviewAllowed = ({ reviewOpensAt }) =>
   reviewOpensAt !== null && Date.parse(reviewOpensAt) <= Date.now();
 
@@ -22,11 +19,24 @@ export const countRemainingDays = ({ expiresAt }) =>
 
 /** Returns the state of the phone sharing panel, or null when the chat has no such panel. */
 export const getPhoneSharingState = (connection) => {
-  const { hasSharedPhone, otherHasSharedPhone, otherPhone } = connection;
+  const { isChatOpen, hasSharedPhone, otherHasSharedPhone, otherPhone } = connection;
   const haveBothShared = hasSharedPhone && otherHasSharedPhone;
 
-  if (!isChatOpen(connection)) return haveBothShared ? 'hiddenAgain' : null;
+  if (!isChatOpen) return haveBothShared ? 'hiddenAgain' : null;
   if (haveBothShared) return otherPhone ? 'revealed' : 'notLoaded';
   if (hasSharedPhone) return 'sharedByMe';
   return otherHasSharedPhone ? 'sharedByOther' : 'unshared';
+};
+
+/** Returns the parameters of the ProfileDetail route for the other user. */
+export const getProfileParams = ({ otherUser, post }) => ({
+  userId: otherUser.id,
+  postId: post?.id,
+});
+
+/** Returns why the input of an answered connection is closed. */
+export const getClosedChatReason = ({ state, otherUser }) => {
+  if (otherUser.displayName === null) return 'deletedUser';
+  if (state === 'active') return 'unavailable';
+  return state === 'ended' ? 'ended' : 'requestClosed';
 };

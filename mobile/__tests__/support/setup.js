@@ -6,6 +6,8 @@ import { mockApi } from './mock-api';
 import { clearCache } from '../../services/cache-persistence';
 import { queryClient } from '../../services/query-client';
 import { useAuthStore } from '../../stores/auth-store';
+import { resetChatStore } from '../../stores/chat-store';
+import { clearOutbox } from '../../stores/outbox-store';
 import { usePreferencesStore } from '../../stores/preferences-store';
 import { hideToast } from '../../stores/toast-store';
 
@@ -23,6 +25,8 @@ beforeEach(async () => {
   mockApi.reset();
   hideToast();
   await clearCache();
+  resetChatStore();
+  await clearOutbox();
   onlineManager.setOnline(true);
   useAuthStore.setState(useAuthStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
