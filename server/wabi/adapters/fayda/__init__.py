@@ -1,0 +1,1 @@
+"""Client for the authentication API (MOSIP IDA) of Fayda, Ethiopia's national ID."""
