@@ -1,16 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import Button from './button';
+import QueryRefreshControl from './query-refresh-control';
 import QueryState, { isUnavailable } from './query-state';
 import Text from './text';
 import { SPACING } from '../../constants/theme';
-import { useIsOnline } from '../../hooks/use-is-online';
 import { useTheme } from '../../hooks/use-theme';
-import { showErrorToast } from '../../stores/toast-store';
-import { getErrorMessage } from '../../utils/error-message';
 
 const getItemId = (item) => item.id;
 
@@ -48,19 +45,6 @@ const NextPageStatus = ({ query }) => {
 
 /** `query` is a result of usePagedQuery, whose `data` is the array of all loaded items. */
 const PagedList = ({ query, emptyState, skeleton, header, footer, ...listProps }) => {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isOnline = useIsOnline();
-  // query.isRefetching is also true for background refetches, which must show no indicator.
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  const refreshList = async () => {
-    setIsRefreshing(true);
-    const { isRefetchError, error } = await query.refetch();
-    setIsRefreshing(false);
-    if (isRefetchError) showErrorToast(getErrorMessage(error, t));
-  };
-
   // fetchNextPage would cancel a running refetch and leave the earlier pages stale.
   const canFetchNextPage = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
 
@@ -81,16 +65,7 @@ const PagedList = ({ query, emptyState, skeleton, header, footer, ...listProps }
           {footer}
         </>
       }
-      refreshControl={
-        <RefreshControl
-          enabled={isOnline}
-          refreshing={isRefreshing && isOnline}
-          onRefresh={refreshList}
-          colors={[colors.primary]}
-          tintColor={colors.primary}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
-      }
+      refreshControl={<QueryRefreshControl query={query} />}
       onEndReached={canFetchNextPage ? () => query.fetchNextPage() : undefined}
       // FlashList's default would insert a new first item above the viewport, where nobody sees it.
       maintainVisibleContentPosition={{ disabled: true }}

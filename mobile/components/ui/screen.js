@@ -21,6 +21,7 @@ const Screen = ({
   topColor = background,
   refreshControl,
   scrollRef,
+  onScroll,
   contentStyle,
   children,
 }) => {
@@ -73,6 +74,7 @@ const Screen = ({
         bottomOffset={footerHeight + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={onScroll}
         style={styles.fill}
         contentContainerStyle={styles.grow}
       >
