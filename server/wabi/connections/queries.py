@@ -9,7 +9,7 @@ from wabi.connections.models import REQUEST_LIFETIME, Connection, ConnectionStat
 from wabi.core.clock import get_current_time
 from wabi.core.errors import NotFoundError
 from wabi.safety.visibility import build_auto_pause_condition
-from wabi.users.models import User
+from wabi.users.models import User, VerificationState
 
 IS_REQUESTED = Connection.state == ConnectionState.REQUESTED
 IS_ACTIVE = Connection.state == ConnectionState.ACTIVE
@@ -36,12 +36,15 @@ def build_pending_condition() -> ColumnElement[bool]:
 
 
 def build_incoming_condition(user_id: UUID) -> ColumnElement[bool]:
-    """True for pending requests to the user, unless the requester is unreachable or auto-paused."""
+    """True for a pending request to the user from someone who could still send it."""
     return and_(
         Connection.recipient_id == user_id,
         build_pending_condition(),
         exists().where(
-            User.id == Connection.requester_id, User.is_reachable, ~build_auto_pause_condition()
+            User.id == Connection.requester_id,
+            User.is_reachable,
+            User.verification == VerificationState.VERIFIED,
+            ~build_auto_pause_condition(),
         ),
     )
 
