@@ -1,0 +1,84 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { ME_QUERY_KEY, useMe } from './use-me';
+import { usePlatform } from '../platform/platform-context';
+import { refreshQueries } from '../services/refresh-queries';
+import {
+  confirmIssuerCode,
+  fetchVerificationStatus,
+  requestIssuerCode,
+  submitVerification,
+} from '../services/verification-service';
+import { getPollIntervalMs, hasNewerSubmission } from '../utils/verification-status';
+
+const STATUS_QUERY_KEY = ['verification', 'status'];
+const USER_STATES_BY_RESULT = { pending: 'pending', pass: 'verified', fail: 'rejected' };
+
+/** Also refetches `me` when it disagrees with the status, because onboarding has no socket. */
+export const useVerificationStatus = ({ shouldPoll = false } = {}) => {
+  const { data: me } = useMe();
+  const query = useQuery({
+    queryKey: STATUS_QUERY_KEY,
+    queryFn: fetchVerificationStatus,
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      shouldPoll && state.data ? getPollIntervalMs(state.data) : false,
+  });
+
+  const userState = query.data && (USER_STATES_BY_RESULT[query.data.result] ?? 'none');
+  useEffect(() => {
+    if (userState && userState !== me.verification) refreshQueries(ME_QUERY_KEY);
+  }, [userState, me.verification]);
+
+  return query;
+};
+
+const useStatusMutation = (mutationFn) => {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: async (status) => {
+      await queryClient.cancelQueries({ queryKey: STATUS_QUERY_KEY });
+      queryClient.setQueryData(STATUS_QUERY_KEY, status);
+    },
+    // The server may have acted on a request whose response was lost.
+    onError: () => {
+      refreshQueries(STATUS_QUERY_KEY);
+    },
+  });
+};
+
+const createUploadParts = async (images, { cardPhoto, selfiePhotos }) => {
+  const [idPhoto, selfie, ...livenessFrames] = await Promise.all(
+    [cardPhoto, ...selfiePhotos].map((photo, index) =>
+      images.createUploadPart(photo, `photo-${index}.jpg`),
+    ),
+  );
+  return { idPhoto, selfie, livenessFrames };
+};
+
+/** `initialStatus` is the status at the start of the attempt. Unmounting aborts the upload. */
+export const useSubmitVerification = (initialStatus) => {
+  const { images } = usePlatform();
+  const [progress, setProgress] = useState(0);
+  const [abortController] = useState(() => new AbortController());
+  useEffect(() => () => abortController.abort(), [abortController]);
+
+  const mutation = useStatusMutation(async ({ identity, ...photos }) => {
+    setProgress(0);
+    // Repeating an upload that was accepted without a response would use a second attempt.
+    const status = await fetchVerificationStatus();
+    if (hasNewerSubmission(status, initialStatus)) return status;
+
+    return submitVerification(
+      { ...identity, ...(await createUploadParts(images, photos)) },
+      { onProgress: setProgress, signal: abortController.signal },
+    );
+  });
+  return { ...mutation, progress };
+};
+
+export const useRequestIssuerCode = () => useStatusMutation(requestIssuerCode);
+
+export const useConfirmIssuerCode = () => useStatusMutation(confirmIssuerCode);
