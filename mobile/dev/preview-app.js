@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
 
 import App from '../App';
 import { fetchSignInCode, signInWithoutCode } from './dev-api';
 import { consumeLaunchOptions } from './preview-options';
 import { previewPlatform } from './preview-platform';
+import { ColorSchemeContext } from '../hooks/use-theme';
 import { apiClient } from '../services/api-client';
 import { configureTokenStorage, writeToken } from '../services/token-storage';
 import { useAuthStore } from '../stores/auth-store';
@@ -44,6 +46,8 @@ const postSignInCode = async (response) => {
 
 const PreviewApp = () => {
   const [isReady, setIsReady] = useState(false);
+  // react-native-web's hook resubscribes on each render, so nested uses of it can miss a change.
+  const colorScheme = useColorScheme();
 
   useEffect(() => {
     const interceptorId = apiClient.interceptors.response.use(postSignInCode);
@@ -51,7 +55,11 @@ const PreviewApp = () => {
     return () => apiClient.interceptors.response.eject(interceptorId);
   }, []);
 
-  return isReady && <App platform={previewPlatform} />;
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      {isReady && <App platform={previewPlatform} />}
+    </ColorSchemeContext>
+  );
 };
 
 export default PreviewApp;

@@ -83,3 +83,8 @@
   letter-spacing: 0.3em;
   text-align: center;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

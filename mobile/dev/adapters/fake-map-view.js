@@ -1,5 +1,7 @@
 import { useId, useState } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useTheme } from '../../hooks/use-theme';
 
 const PIXELS_PER_DEGREE = 11000;
 const METERS_PER_DEGREE = 111320;
@@ -45,7 +47,7 @@ const getOffsetFromCenter = (event) => {
 /** An invented street plan centred on `coordinates`; it needs no map tiles. */
 const FakeMapView = ({ coordinates, radiusMeters, onChange, accessibilityLabel, style }) => {
   const patternId = useId();
-  const palette = PALETTES[useColorScheme()];
+  const palette = useTheme().isDark ? PALETTES.dark : PALETTES.light;
   const [dragOffset, setDragOffset] = useState(null);
 
   const dragPin = (event) => setDragOffset(event.buttons ? getOffsetFromCenter(event) : null);
