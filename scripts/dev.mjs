@@ -1,6 +1,6 @@
 import getPort from 'get-port';
-import { lanNetwork } from 'lan-network';
 import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
 
 import {
   checkServerPrerequisites,
@@ -21,13 +21,17 @@ const requireFreePort = async (variableName, defaultPort) => {
   return String(port);
 };
 
+const findLanAddress = () =>
+  Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+
 loadServerEnvironment();
 checkServerPrerequisites();
 const apiPort = await requireFreePort('API_PORT', 8000);
 const metroPort = await requireFreePort('METRO_PORT', 8081);
 const previewPort = await requireFreePort('PREVIEW_PORT', 8082);
-const lanAddress =
-  process.env.LAN_ADDRESS ?? (await lanNetwork({ noDhcp: true, noProbe: true })).address;
+const lanAddress = process.env.LAN_ADDRESS ?? findLanAddress() ?? '127.0.0.1';
 const apiUrl = `http://127.0.0.1:${apiPort}`;
 
 stopProcessesOnSignal();
@@ -53,9 +57,13 @@ const preview = startExpo(['start', 'dev', '--port', previewPort], {
   env: { EXPO_PUBLIC_API_PORT: apiPort },
   stdio: ['ignore', 'ignore', 'inherit'],
 });
-// Metro draws its QR code and reads its keyboard shortcuts only when it has the terminal.
+// Metro draws its QR code only when it has the terminal and is not headless.
 const metro = startExpo(['start', '--port', metroPort], {
-  env: { API_URL: `http://${lanAddress}:${apiPort}`, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
+  env: {
+    API_URL: `http://${lanAddress}:${apiPort}`,
+    EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
+    REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+  },
   stdio: 'inherit',
 });
 
