@@ -16,6 +16,14 @@ from wabi.users.guards import lock_users
 from wabi.users.models import User, UserStatus
 from wabi.verification.models import Verification, VerificationResult
 
+ERASED_VERIFICATION_VALUES = {
+    "dob": None,
+    "id_image_path": None,
+    "selfie_path": None,
+    "liveness_frame_count": 0,
+    "has_registry_photo": False,
+}
+
 
 async def delete_account(session: AsyncSession, *, storage: FileStorage, user: User) -> None:
     await lock_users(session, caller=user)
@@ -36,9 +44,7 @@ async def _erase_records(session: AsyncSession, user_id: UUID) -> None:
     is_passed = Verification.result == VerificationResult.PASS
     statements = (
         delete(Verification).filter_by(user_id=user_id).where(~is_passed),
-        update(Verification)
-        .filter_by(user_id=user_id)
-        .values(dob=None, id_image_path=None, selfie_path=None),
+        update(Verification).filter_by(user_id=user_id).values(ERASED_VERIFICATION_VALUES),
         update(Review).filter_by(author_id=user_id).values(author_id=None, connection_id=None),
         delete(JobPost).filter_by(family_id=user_id),
         delete(HelperProfile).filter_by(user_id=user_id),
