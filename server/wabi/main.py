@@ -1,0 +1,9 @@
+"""The production API. `wabi serve` runs it."""
+
+from wabi.app import create_app
+from wabi.core.logging import RequestLogMiddleware, configure_logging
+from wabi.production import load_settings_and_adapters
+
+configure_logging()
+app = create_app(*load_settings_and_adapters())
+app.add_middleware(RequestLogMiddleware)

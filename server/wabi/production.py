@@ -1,0 +1,88 @@
+"""Builds the production settings and adapters, or exits naming every invalid setting."""
+
+import sys
+from importlib.util import find_spec
+from itertools import pairwise
+from pathlib import Path
+
+from pydantic import SecretStr, ValidationError, ValidationInfo, field_validator
+from pydantic_core import ErrorDetails
+from pydantic_settings import BaseSettings
+
+from wabi.adapters.fayda.settings import FaydaSettings
+from wabi.adapters.fayda_id_checker import FaydaIdChecker
+from wabi.adapters.gorush_push_gateway import GorushPushGateway, GorushSettings
+from wabi.adapters.kannel_sms_sender import KannelSettings, KannelSmsSender
+from wabi.adapters.smtp_moderator_mailer import SmtpModeratorMailer, SmtpSettings
+from wabi.core.settings import Settings, StrictSettings
+from wabi.resources import Adapters
+
+# 32 random hex digits have about 29 distinct pairs; a repeated word has one per letter.
+MIN_DISTINCT_CHARACTER_PAIRS = 20
+
+
+class ProductionSettings(StrictSettings, Settings):
+    @field_validator("token_key", "id_hash_key", "image_encryption_key")
+    @classmethod
+    def refuse_weak_key(cls, key: SecretStr, info: ValidationInfo) -> SecretStr:
+        if len(set(pairwise(key.get_secret_value()))) < MIN_DISTINCT_CHARACTER_PAIRS:
+            raise ValueError("must be random, such as the output of `openssl rand -hex 32`")
+        if key in info.data.values():
+            raise ValueError("must differ from the other keys")
+        return key
+
+    @field_validator("storage_url")
+    @classmethod
+    def require_durable_storage(cls, storage_url: str) -> str:
+        is_s3 = storage_url.startswith("s3://")
+        if not (is_s3 or Path(storage_url).is_absolute()):
+            raise ValueError("must be an absolute path or an s3:// URL")
+        if is_s3 and find_spec("s3fs") is None:
+            raise ValueError("an s3:// URL requires the `s3` extra")
+        return storage_url
+
+    @field_validator("celery_broker_url")
+    @classmethod
+    def require_redis_broker(cls, broker_url: str | None) -> str | None:
+        if broker_url and not broker_url.startswith(("redis://", "rediss://")):
+            raise ValueError("must be unset, or a redis:// or rediss:// URL")
+        return broker_url
+
+
+SETTINGS_CLASSES = (ProductionSettings, KannelSettings, FaydaSettings, SmtpSettings, GorushSettings)
+
+
+def load_settings() -> Settings:
+    """Load the settings of a command that uses no adapter."""
+    _require_valid_settings(ProductionSettings)
+    return ProductionSettings()
+
+
+def load_settings_and_adapters() -> tuple[Settings, Adapters]:
+    _require_valid_settings(*SETTINGS_CLASSES)
+    push_settings = GorushSettings()
+    adapters = Adapters(
+        sms_sender=KannelSmsSender(KannelSettings()),
+        id_checker=FaydaIdChecker(FaydaSettings()),
+        moderator_mailer=SmtpModeratorMailer(SmtpSettings()),
+        push_gateway=GorushPushGateway(push_settings) if push_settings.url else None,
+    )
+    return ProductionSettings(), adapters
+
+
+def _require_valid_settings(*settings_classes: type[BaseSettings]) -> None:
+    lines: list[str] = []
+    for settings_class in settings_classes:
+        try:
+            settings_class()
+        except ValidationError as error:
+            prefix = settings_class.model_config["env_prefix"]
+            lines.extend(_describe_error(prefix, details) for details in error.errors())
+    if lines:
+        sys.exit("\n".join(["Cannot start with these settings:", *lines]))
+
+
+def _describe_error(prefix: str, details: ErrorDetails) -> str:
+    variable_name = f"{prefix}{details['loc'][0]}".upper()
+    reason = "is not set" if details["type"] == "missing" else details["msg"]
+    return f"  {variable_name}: {reason.removeprefix('Value error, ')}"
