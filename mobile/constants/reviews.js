@@ -1,0 +1,2 @@
+export const STAR_VALUES = [1, 2, 3, 4, 5];
+export const MAX_COMMENT_LENGTH = 500;

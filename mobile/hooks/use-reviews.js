@@ -1,0 +1,33 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { usePagedQuery } from './use-paged-query';
+import { refreshQueries } from '../services/refresh-queries';
+import {
+  createReview,
+  fetchReviewStatus,
+  fetchUserReviews,
+  updateReview,
+} from '../services/review-service';
+
+// These queries contain a user's rating or reviews; `connections` includes the review status.
+const RATING_QUERY_KEYS = [['users'], ['posts'], ['matches'], ['connections']];
+
+export const useUserReviews = (userId) =>
+  usePagedQuery({
+    queryKey: ['users', userId, 'reviews'],
+    fetchPage: (cursor) => fetchUserReviews(userId, cursor),
+  });
+
+export const useReviewStatus = (connectionId) =>
+  useQuery({
+    queryKey: ['connections', 'review', connectionId],
+    queryFn: () => fetchReviewStatus(connectionId),
+  });
+
+/** Takes `{ stars, comment }`. Updates the review `reviewId`, or creates one without that id. */
+export const useSaveReview = ({ connectionId, reviewId }) =>
+  useMutation({
+    mutationFn: (values) =>
+      reviewId ? updateReview(reviewId, values) : createReview({ connectionId, ...values }),
+    onSuccess: () => RATING_QUERY_KEYS.forEach(refreshQueries),
+  });
