@@ -3,7 +3,7 @@ from contextlib import AsyncExitStack
 import pytest
 
 from tests.support.live_server import serve_app
-from tests.support.pairs import create_pair
+from tests.support.pairs import create_messages, create_pair
 from tests.support.sockets import open_socket
 from wabi.app import create_app
 from wabi.chat.listener import APPLICATION_NAME
@@ -36,6 +36,13 @@ async def test_third_user_receives_no_message_of_another_chat(
         await family_socket.send_message(other_pair.connection_id, "own chat")
 
         assert (await socket.receive_frame("message.new"))["message"]["body"] == "own chat"
+
+
+async def test_events_of_users_without_a_socket_are_skipped(factory, pair, family_socket):
+    offline_pair = await create_pair(factory)
+    await create_messages(factory, offline_pair, [offline_pair.family])
+
+    assert (await family_socket.send_message(pair.connection_id))["type"] == "message.new"
 
 
 @pytest.mark.parametrize(("role", "is_requester"), [("family", True), ("helper", False)])

@@ -38,15 +38,10 @@ async def deliver_events(
     session: AsyncSession, *, registry: SubscriberRegistry, events: Sequence[Event]
 ) -> None:
     """Load the records of all `events` together, then queue their frames in commit order."""
-    message_ids = [
-        event.message_id
-        for event in events
-        if isinstance(event, MessageCreated) and registry.get_subscribers(event.user_ids)
-    ]
+    events = [event for event in events if _concerns_process(registry, event)]
+    message_ids = [event.message_id for event in events if isinstance(event, MessageCreated)]
     connection_ids = [
-        event.connection_id
-        for event in events
-        if isinstance(event, ConnectionChanged) and registry.get_subscribers(event.user_ids)
+        event.connection_id for event in events if isinstance(event, ConnectionChanged)
     ]
     messages = await _load_messages(session, message_ids=message_ids)
     connections = await load_connection_batch(session, connection_ids=connection_ids)
@@ -68,6 +63,12 @@ async def deliver_events(
             case UserChanged():
                 await _notify_changed_user(session, registry=registry, user_id=event.user_id)
                 await _notify_contacts(session, registry=registry, user_id=event.user_id)
+
+
+def _concerns_process(registry: SubscriberRegistry, event: Event) -> bool:
+    if isinstance(event, MessageCreated | ConnectionChanged):
+        return bool(registry.get_subscribers(event.user_ids))
+    return True
 
 
 async def _load_messages(

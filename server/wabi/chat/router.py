@@ -20,7 +20,7 @@ from wabi.resources import AppResources, RequestSession
 async def manage_listener(app: FastAPI) -> AsyncIterator[dict[str, SubscriberRegistry]]:
     registry = SubscriberRegistry()
     async with asyncio.TaskGroup() as tasks:
-        listener = tasks.create_task(run_listener(app.state.resources, registry))
+        listener = tasks.create_task(run_listener(app.state.resources.settings, registry))
         yield {"subscriber_registry": registry}
         listener.cancel()
 
