@@ -9,7 +9,8 @@ import {
 // A "date" is an ISO Gregorian string such as 1995-03-10, which no time zone can shift by a day.
 
 const CALENDAR_SYSTEMS = { ethiopian: new EthiopicCalendar(), gregorian: new GregorianCalendar() };
-const ETHIOPIA_UTC_OFFSET_MS = 3 * 60 * 60 * 1000;
+const MINUTE_MS = 60_000;
+const ETHIOPIA_UTC_OFFSET_MS = 3 * 60 * MINUTE_MS;
 
 export const CALENDARS = Object.keys(CALENDAR_SYSTEMS);
 
@@ -18,6 +19,10 @@ export const splitTimestamp = (timestamp) => {
   const shifted = new Date(new Date(timestamp).getTime() + ETHIOPIA_UTC_OFFSET_MS).toISOString();
   return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
 };
+
+/** Times are shown without seconds, and a retry at the truncated minute would be refused again. */
+export const roundUpToMinute = (timestamp) =>
+  new Date(Math.ceil(Date.parse(timestamp) / MINUTE_MS) * MINUTE_MS).toISOString();
 
 export const getToday = () => splitTimestamp(Date.now()).date;
 

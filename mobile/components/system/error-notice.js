@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/use-formatters';
+import { roundUpToMinute } from '../../utils/calendar';
 import { getErrorMessage } from '../../utils/error-message';
 import Banner from '../ui/banner';
-
-const MINUTE_MS = 60_000;
-
-// Times are shown without seconds, and a retry at the truncated minute would be refused again.
-const roundUpToMinute = (timestamp) =>
-  new Date(Math.ceil(Date.parse(timestamp) / MINUTE_MS) * MINUTE_MS).toISOString();
 
 const ErrorNotice = ({ error }) => {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import Text from './text';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
-const CODE_LENGTH = 6;
+export const CODE_LENGTH = 6;
 
 /** One transparent TextInput covers the boxes, so that paste and SMS autofill fill all of them. */
 const CodeInput = ({ value, onChangeText, onComplete, label, error, ...inputProps }) => {

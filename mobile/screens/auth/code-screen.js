@@ -6,7 +6,7 @@ import AuthHeading from '../../components/auth/auth-heading';
 import ResendCode from '../../components/auth/resend-code';
 import Banner from '../../components/ui/banner';
 import Button from '../../components/ui/button';
-import CodeInput from '../../components/ui/code-input';
+import CodeInput, { CODE_LENGTH } from '../../components/ui/code-input';
 import Header from '../../components/ui/header';
 import Pressable from '../../components/ui/pressable';
 import Screen from '../../components/ui/screen';
@@ -16,8 +16,6 @@ import { useVerifyCode } from '../../hooks/use-auth';
 import { getErrorMessage } from '../../utils/error-message';
 import { playErrorHaptic } from '../../utils/haptics';
 import { formatPhoneNumber } from '../../utils/phone-number';
-
-const CODE_LENGTH = 6;
 
 const CodeDestination = ({ phone, onChange }) => {
   const { t } = useTranslation();

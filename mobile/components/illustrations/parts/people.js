@@ -5,10 +5,16 @@ import { PALETTE } from '../palette';
 
 const TORSO_PATH = 'M-30 62c0-26 12-38 30-38s30 12 30 38z';
 
-const Face = ({ isSmiling = true }) => (
+const Face = ({ isSmiling = true, areEyesClosed = false }) => (
   <>
-    <Circle cx={-5} cy={4} r={1.5} fill={PALETTE.hair} />
-    <Circle cx={5} cy={4} r={1.5} fill={PALETTE.hair} />
+    {areEyesClosed ? (
+      <Stroke d="M-8.5 3.5q3 3 6 0m5 0q3 3 6 0" color={PALETTE.hair} width={1.5} />
+    ) : (
+      <>
+        <Circle cx={-5} cy={4} r={1.5} fill={PALETTE.hair} />
+        <Circle cx={5} cy={4} r={1.5} fill={PALETTE.hair} />
+      </>
+    )}
     <Stroke
       d={isSmiling ? 'M-4.5 11.5q4.5 4 9 0' : 'M-3.5 13h7'}
       color={PALETTE.hair}
@@ -21,6 +27,8 @@ export const Woman = ({
   clothing = PALETTE.green,
   skin = PALETTE.skin,
   isSmiling,
+  areEyesClosed,
+  isHeadTurned = false,
   ...position
 }) => (
   <Group {...position}>
@@ -34,7 +42,9 @@ export const Woman = ({
     <Path d="M-27 33c16 13 38 13 54 0" fill="none" stroke={PALETTE.red} strokeWidth={3} />
     <Ellipse cy={4} rx={14} ry={17} fill={skin} />
     <Path d="M-14 2c0-20 28-20 28 0-5-6-9-8-14-10-5 2-9 4-14 10z" fill={PALETTE.hair} />
-    <Face isSmiling={isSmiling} />
+    <Group x={isHeadTurned ? 5 : 0}>
+      <Face isSmiling={isSmiling} areEyesClosed={areEyesClosed} />
+    </Group>
   </Group>
 );
 
