@@ -1,11 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from './button';
 import Text from './text';
 import { SPACING } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/use-is-short-window';
 import Illustration from '../illustrations/illustration';
 
-const SHORT_WINDOW_HEIGHT = 640;
 const SMALL_ILLUSTRATION_WIDTH = 140;
 
 const getTitleVariant = ({ large, compact }) => {
@@ -24,8 +24,8 @@ const EmptyState = ({
   style,
   children,
 }) => {
-  const { height: windowHeight } = useWindowDimensions();
-  const isIllustrationSmall = compact || windowHeight < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
+  const isIllustrationSmall = compact || isShortWindow;
 
   return (
     <View style={[styles.container, !compact && styles.grow, style]}>
@@ -36,7 +36,7 @@ const EmptyState = ({
         />
         <Text
           role="heading"
-          variant={getTitleVariant({ large, compact })}
+          variant={getTitleVariant({ large: large && !isShortWindow, compact })}
           align="center"
           style={styles.title}
         >
