@@ -1,11 +1,39 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SUB_CITIES, TOWNS } from '../../constants/areas';
+import { SPACING } from '../../constants/theme';
 import { useAreaName } from '../../hooks/use-area-name';
-import { findArea } from '../../utils/area';
+import Chip from '../ui/chip';
 import SelectField from '../ui/select-field';
-import SelectSheet from '../ui/select-sheet';
+import Sheet from '../ui/sheet';
+import Text from '../ui/text';
+
+const AreaGroup = ({ title, areas, selectedName, onSelect }) => {
+  const formatAreaName = useAreaName();
+  const options = areas
+    .map((area) => ({ area, label: formatAreaName(area.name) }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+  return (
+    <View style={styles.group}>
+      <Text role="heading" variant="label" color="textSecondary">
+        {title}
+      </Text>
+      <View style={styles.chips}>
+        {options.map(({ area, label }) => (
+          <Chip
+            key={area.name}
+            label={label}
+            selected={area.name === selectedName}
+            onPress={() => onSelect(area)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+};
 
 /** Calls `onSelect` with an entry of AREAS when the user chooses one other than `areaName`. */
 const AreaSelect = ({ label, areaName, invalid, onSelect }) => {
@@ -13,13 +41,9 @@ const AreaSelect = ({ label, areaName, invalid, onSelect }) => {
   const formatAreaName = useAreaName();
   const [isOpen, setIsOpen] = useState(false);
 
-  const buildOptions = (areas, subtitle) =>
-    areas
-      .map(({ name }) => ({ value: name, label: formatAreaName(name), subtitle }))
-      .sort((a, b) => a.label.localeCompare(b.label));
-
-  const selectName = (name) => {
-    if (name !== areaName) onSelect(findArea(name));
+  const selectArea = (area) => {
+    if (area.name !== areaName) onSelect(area);
+    setIsOpen(false);
   };
 
   return (
@@ -31,19 +55,27 @@ const AreaSelect = ({ label, areaName, invalid, onSelect }) => {
         invalid={invalid}
         onPress={() => setIsOpen(true)}
       />
-      <SelectSheet
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={t('profile.area.listTitle')}
-        options={[
-          ...buildOptions(SUB_CITIES, t('profile.area.addisAbaba')),
-          ...buildOptions(TOWNS),
-        ]}
-        value={areaName}
-        onChange={selectName}
-      />
+      <Sheet visible={isOpen} onClose={() => setIsOpen(false)} title={t('profile.area.listTitle')}>
+        <AreaGroup
+          title={t('profile.area.addisAbaba')}
+          areas={SUB_CITIES}
+          selectedName={areaName}
+          onSelect={selectArea}
+        />
+        <AreaGroup
+          title={t('profile.area.otherTowns')}
+          areas={TOWNS}
+          selectedName={areaName}
+          onSelect={selectArea}
+        />
+      </Sheet>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});
 
 export default AreaSelect;

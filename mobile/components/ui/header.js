@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import IconButton from './icon-button';
 import Text from './text';
 import { SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
 
 /** `right` is a short string, such as a step count, or icon buttons. */
-const Header = ({ title, onBack, onClose, right, color = 'text', children }) => {
+const Header = ({ title, onBack, onClose, right, color = 'text', background, children }) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, background && { backgroundColor: colors[background] }]}>
       {onBack && (
         <IconButton
           icon="chevron-back"

@@ -8,11 +8,11 @@ import FormSection from '../../components/forms/form-section';
 import StepperField from '../../components/forms/stepper-field';
 import HelperSections from '../../components/profile/editor/helper-sections';
 import IdentitySection from '../../components/profile/editor/identity-section';
+import OnboardingIntro from '../../components/profile/editor/onboarding-intro';
 import SignOutButton from '../../components/profile/editor/sign-out-button';
 import Card from '../../components/ui/card';
 import ConfirmSheet from '../../components/ui/confirm-sheet';
 import Header from '../../components/ui/header';
-import Text from '../../components/ui/text';
 import { useMe } from '../../hooks/use-me';
 import { useCacheProfile, useChangePhoto, useSaveProfile } from '../../hooks/use-profile';
 import { showToast } from '../../stores/toast-store';
@@ -63,7 +63,7 @@ const ProfileEditScreen = ({ navigation }) => {
       onSubmit={submitProfile}
       onSaved={({ photoError }) => (photoError ? setIsPhotoRetryOpen(true) : leaveEditor())}
     >
-      {isOnboarding && <Text color="textSecondary">{t(`profile.editor.intro.${me.role}`)}</Text>}
+      {isOnboarding && <OnboardingIntro userRole={me.role} />}
       <IdentitySection control={form.control} savedPhotoUrl={me.profile?.photoUrl} />
       <FormSection title={t('profile.editor.area')} fieldNames={['areaName']}>
         <AreaField control={form.control} />

@@ -126,7 +126,12 @@ const styles = StyleSheet.create({
   grid: { gap: SPACING.xs },
   row: { flexDirection: 'row', gap: SPACING.xs },
   dayName: { alignSelf: 'center', width: 36 },
-  columnHeader: { alignItems: 'center', flex: 1, justifyContent: 'space-between' },
+  columnHeader: {
+    alignItems: 'center',
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingVertical: SPACING.xs,
+  },
   partName: { marginTop: SPACING.xs, maxWidth: 64, width: 64 },
   cell: {
     alignItems: 'center',

@@ -1,0 +1,105 @@
+import { chooseArea, fillHelperProfile } from '../support/profile-steps';
+import { expect, test } from '../support/screenshot-fixtures';
+
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+const scrollToHeading = (page, name) =>
+  page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
+    heading.style.scrollMarginTop = '24px';
+    heading.scrollIntoView();
+  });
+
+const openOnboarding = async ({ openApp, t }, user, query) => {
+  const page = await openApp(user, query);
+  await expect(page.getByText(t('profile.editor.createTitle'))).toBeVisible();
+  return page;
+};
+
+const pickPhoto = async (page, t, source) => {
+  await pressButton(page, t('profile.photo.add'));
+  await pressButton(page, t(`profile.photo.${source}`));
+};
+
+test('helper editor', async ({ api, openApp, capture, t }) => {
+  const page = await openOnboarding({ openApp, t }, await api.createHelper({ hasProfile: false }));
+  await capture(page, 'editor-01-empty');
+
+  await pickPhoto(page, t, 'library');
+  await fillHelperProfile(page, t);
+  await page.getByText(t('profile.editor.intro.helper')).scrollIntoViewIfNeeded();
+  await capture(page, 'editor-02-filled');
+  await scrollToHeading(page, t('profile.editor.services'));
+  await capture(page, 'editor-03-services');
+  await scrollToHeading(page, t('profile.editor.availability'));
+  await capture(page, 'editor-04-grid');
+
+  await page.getByRole('tab', { name: t('profile.schedule.exactTimes') }).click();
+  await pressButton(page, t('profile.schedule.addHours'));
+  await page
+    .getByRole('checkbox', { name: t('format.weekdays.6') })
+    .last()
+    .click();
+  await scrollToHeading(page, t('profile.editor.availability'));
+  await capture(page, 'editor-05-exact-times');
+  await page.getByRole('tab', { name: t('profile.schedule.grid') }).click();
+  await capture(page, 'editor-06-partial-cells');
+
+  await scrollToHeading(page, t('profile.editor.liveIn'));
+  await capture(page, 'editor-07-terms');
+  await scrollToHeading(page, t('profile.editor.bio'));
+  await capture(page, 'editor-08-bio');
+
+  await page.route('**/me/photo', (route) => route.abort());
+  await pressButton(page, t('profile.editor.finish'));
+  await expect(page.getByText(t('profile.photo.failure.title'))).toBeVisible();
+  await capture(page, 'editor-09-photo-not-saved');
+});
+
+test('editor errors', async ({ api, openApp, capture, t }) => {
+  const helper = await api.createHelper({ hasProfile: false });
+  const page = await openOnboarding({ openApp, t }, helper, { denied: 'camera,location' });
+  await pressButton(page, t('profile.editor.finish'));
+  await capture(page, 'state-required');
+
+  await pressButton(page, t('profile.photo.add'));
+  await capture(page, 'state-photo-menu');
+  await pressButton(page, t('profile.photo.camera'));
+  await capture(page, 'state-camera-denied');
+
+  await pressButton(page, t('profile.area.useLocation'));
+  await scrollToHeading(page, t('profile.editor.area'));
+  await capture(page, 'state-location-denied');
+
+  await page.getByLabel(t('profile.editor.name'), { exact: true }).fill('Almaz');
+  await chooseArea(page, t, 'Yeka');
+  await pressButton(page, t('profile.editor.finish'));
+  await expect(page.getByText(t('profile.form.servicesRequired'))).toBeInViewport();
+  await capture(page, 'state-scrolled-to-error');
+});
+
+test('family editor', async ({ api, openApp, capture, t }) => {
+  const page = await openOnboarding({ openApp, t }, await api.createFamily({ hasProfile: false }));
+  await page.getByLabel(t('profile.editor.name'), { exact: true }).fill('Hanna Tesfaye');
+  await pressButton(page, t('profile.area.label'));
+  await capture(page, 'area-list');
+  await pressButton(page, t('ui.close'));
+
+  await pressButton(page, t('profile.area.useLocation'));
+  await expect(page.getByText(t('profile.area.sheetTitle'))).toBeVisible();
+  await capture(page, 'area-map');
+  await pressButton(page, t('profile.area.typeName'));
+  await page.getByLabel(t('profile.area.name')).fill('Gerji');
+  await capture(page, 'area-typed-name');
+  await pressButton(page, t('profile.area.confirm'));
+  await pressButton(page, t('profile.editor.increase'));
+  await capture(page, 'editor-10-family');
+
+  await page.route('**/me/profile', (route) => route.abort(), { times: 1 });
+  await pressButton(page, t('profile.editor.finish'));
+  await expect(page.getByText(t('errors.network_error'))).toBeVisible();
+  await capture(page, 'state-refused');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('profile.form.offline'))).toBeVisible();
+  await capture(page, 'state-offline');
+});

@@ -1,0 +1,15 @@
+export const chooseArea = async (page, t, areaName) => {
+  await page.getByRole('button', { name: t('profile.area.label'), exact: true }).click();
+  await page.getByRole('button', { name: t(`areas.${areaName}`), exact: true }).click();
+};
+
+/** Fills in the required fields of the helper's profile editor, without saving. */
+export const fillHelperProfile = async (page, t) => {
+  await page.getByLabel(t('profile.editor.name'), { exact: true }).fill('Almaz Kebede');
+  await chooseArea(page, t, 'Bole');
+  await page.getByRole('checkbox', { name: t('services.cooking') }).click();
+  await page.getByRole('checkbox', { name: t('services.childcare') }).click();
+  await page.getByRole('button', { name: t('profile.schedule.presets.workweek') }).click();
+  await page.getByLabel(t('profile.amount.min')).fill('4 500');
+  await page.getByLabel(t('profile.amount.max')).fill('5,500');
+};
