@@ -95,6 +95,19 @@ def test_genuine_sequence_passes(person, turn_direction):
     assert decide_images(read_genuine_submission(person, turn_direction)) == PASSED
 
 
+@pytest.mark.parametrize("brightness", [0.6, 0.35])
+@pytest.mark.parametrize(("holder", "expected_result"), [("male", "pass"), ("female", "fail")])
+def test_dim_light_does_not_change_the_match(brightness, holder, expected_result):
+    images = read_genuine_submission("male")
+    dim_images = replace(
+        read_genuine_submission(holder),
+        selfie=scale_brightness(images.selfie, brightness),
+        liveness_frames=[scale_brightness(frame, brightness) for frame in images.liveness_frames],
+    )
+
+    assert decide_images(dim_images).result == expected_result
+
+
 @pytest.mark.parametrize("angle", [90, 180, 270])
 def test_card_is_read_in_any_rotation(angle):
     images = read_genuine_submission("female")

@@ -13,12 +13,19 @@ from PIL import Image, ImageFilter, ImageOps
 
 from wabi.adapters.face_checks.measurements import (
     Embedding,
-    Eye,
     Face,
     Frame,
-    Landmarks,
     Point,
     SubmissionMeasurements,
+)
+from wabi.adapters.face_checks.mesh import (
+    ALIGNMENT_INDICES,
+    INNER_BOX_INDICES,
+    Box,
+    compute_bounding_box,
+    compute_box_size,
+    compute_face_size,
+    select_landmarks,
 )
 from wabi.verification.id_checker import SubmissionImages
 
@@ -27,20 +34,6 @@ FRAME_SIZE = 640
 SHARPNESS_CROP_SIZE = 96
 # MediaPipe's default model finds only faces that fill much of the image.
 FULL_RANGE_MODEL = 1
-
-# Indices into MediaPipe's face mesh; the eyes are in the order of Eye's fields.
-LEFT_EYE_INDICES = (263, 362, 386, 374)
-RIGHT_EYE_INDICES = (33, 133, 159, 145)
-NOSE_TIP_INDEX = 1
-MOUTH_CENTER_INDEX = 13
-BROW_CENTER_INDEX = 9
-CHIN_INDEX = 152
-CHEEK_INDICES = (234, 454)
-# dlib's aligner expects a box from the eyebrows to the chin.
-FACE_BOX_INDICES = (BROW_CENTER_INDEX, CHIN_INDEX, *CHEEK_INDICES)
-INNER_BOX_INDICES = (BROW_CENTER_INDEX, MOUTH_CENTER_INDEX, *LEFT_EYE_INDICES, *RIGHT_EYE_INDICES)
-
-Box = tuple[int, int, int, int]
 
 
 class Portrait(NamedTuple):
@@ -89,7 +82,7 @@ class FaceAnalyzer:
             second_face_size=max(map(compute_face_size, other_meshes), default=0),
             sharpness=measure_sharpness(face_image),
             landmarks=select_landmarks(mesh),
-            embedding=self._compute_embedding(image, compute_bounding_box(mesh, FACE_BOX_INDICES)),
+            embedding=self._compute_mesh_embedding(image, mesh),
         )
         return Frame(luminance=measure_luminance(face_image), face=face)
 
@@ -104,7 +97,9 @@ class FaceAnalyzer:
         if not portraits:
             return None
         upright_portrait = max(portraits, key=lambda portrait: portrait.confidence)
-        return self._compute_embedding(upright_portrait.image, upright_portrait.box)
+        pixels = np.array(upright_portrait.image)
+        alignment = self._aligner(pixels, dlib.rectangle(*upright_portrait.box))
+        return tuple(self._encoder.compute_face_descriptor(pixels, alignment))
 
     def _find_meshes(self, image: Image.Image) -> list[list[Point]]:
         """Return the mesh of each face in pixels, largest face first."""
@@ -129,10 +124,11 @@ class FaceAnalyzer:
             portraits.append(Portrait(image, box, confidence=detection.score[0]))
         return max(portraits, key=lambda portrait: compute_box_size(portrait.box), default=None)
 
-    def _compute_embedding(self, image: Image.Image, box: Box) -> Embedding:
-        pixels = np.array(image)
-        shape = self._aligner(pixels, dlib.rectangle(*box))
-        return tuple(self._encoder.compute_face_descriptor(pixels, shape))
+    def _compute_mesh_embedding(self, image: Image.Image, mesh: list[Point]) -> Embedding:
+        # dlib's own aligner misplaces a turned head, which adds 0.1 or more to its distance.
+        points = [dlib.point(*map(round, mesh[index])) for index in ALIGNMENT_INDICES]
+        alignment = dlib.full_object_detection(dlib.rectangle(0, 0, *image.size), points)
+        return tuple(self._encoder.compute_face_descriptor(np.array(image), alignment))
 
 
 def find_model_directory() -> Path:
@@ -145,29 +141,6 @@ def find_model_directory() -> Path:
 
 def open_jpeg(jpeg: bytes) -> Image.Image:
     return Image.open(BytesIO(jpeg)).convert("RGB")
-
-
-def select_landmarks(mesh: list[Point]) -> Landmarks:
-    return Landmarks(
-        left_eye=Eye(*(mesh[index] for index in LEFT_EYE_INDICES)),
-        right_eye=Eye(*(mesh[index] for index in RIGHT_EYE_INDICES)),
-        nose_tip=mesh[NOSE_TIP_INDEX],
-        mouth_center=mesh[MOUTH_CENTER_INDEX],
-    )
-
-
-def compute_bounding_box(mesh: list[Point], indices: tuple[int, ...]) -> Box:
-    x_values, y_values = zip(*(mesh[index] for index in indices), strict=True)
-    return int(min(x_values)), int(min(y_values)), int(max(x_values)) + 1, int(max(y_values)) + 1
-
-
-def compute_box_size(box: Box) -> int:
-    left, top, right, bottom = box
-    return max(right - left, bottom - top)
-
-
-def compute_face_size(mesh: list[Point]) -> int:
-    return compute_box_size(compute_bounding_box(mesh, FACE_BOX_INDICES))
 
 
 def measure_luminance(grayscale_image: Image.Image) -> float:
