@@ -9,7 +9,6 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wabi.core.clock import get_current_time
 from wabi.core.error_codes import ErrorCode
 from wabi.core.errors import ConflictError, FailedAttemptError, InvalidInputError
 from wabi.core.rate_limits import RateLimit, delete_latest_event, record_limited_event
@@ -21,7 +20,7 @@ from wabi.verification.image_store import ImageStore
 from wabi.verification.locks import lock_unconfirmed_submission
 from wabi.verification.models import RejectionReason, Verification, VerificationResult
 from wabi.verification.schemas import VerificationStatus
-from wabi.verification.status import UNCONFIRMED_SUBMISSION_LIFETIME, get_status
+from wabi.verification.status import get_expiry_cutoff, get_status
 
 ISSUER_CODE_LIMIT = RateLimit(ErrorCode.ISSUER_CODE_LIMIT, 5, timedelta(days=1))
 MAX_CODE_ATTEMPTS = 5
@@ -133,8 +132,7 @@ async def _lock_by_id_number(
     session: AsyncSession, resources: Resources, user_id: UUID, id_number: str
 ) -> Verification:
     verification = await lock_unconfirmed_submission(session, user_id=user_id)
-    oldest_valid_time = get_current_time() - UNCONFIRMED_SUBMISSION_LIFETIME
-    if verification is None or verification.submitted_at < oldest_valid_time:
+    if verification is None or verification.submitted_at < get_expiry_cutoff():
         raise SubmissionExpiredError
     if verification.id_number_hash != compute_id_number_hash(resources.settings, id_number):
         raise InvalidInputError(

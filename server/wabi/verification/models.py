@@ -75,6 +75,7 @@ class Verification(Model):
     masked_issuer_phone: Mapped[str | None]
     code_attempt_count: Mapped[int] = mapped_column(server_default="0")
 
+    # How often a worker has started the face checks.
     check_run_count: Mapped[int] = mapped_column(server_default="0")
     result: Mapped[VerificationResult] = mapped_column(
         server_default=VerificationResult.PENDING.value

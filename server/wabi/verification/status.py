@@ -45,9 +45,13 @@ def select_attempt_times(user_id: UUID) -> Select[datetime]:
     )
 
 
+def get_expiry_cutoff() -> datetime:
+    """Return the `submitted_at` before which an unconfirmed submission has expired."""
+    return get_current_time() - UNCONFIRMED_SUBMISSION_LIFETIME
+
+
 def build_expired_submission_filter() -> ColumnElement[bool]:
-    oldest_valid_time = get_current_time() - UNCONFIRMED_SUBMISSION_LIFETIME
-    return Verification.requires_issuer_code & (Verification.submitted_at < oldest_valid_time)
+    return Verification.requires_issuer_code & (Verification.submitted_at < get_expiry_cutoff())
 
 
 async def _find_current_verification(session: AsyncSession, user_id: UUID) -> Verification | None:

@@ -9,7 +9,7 @@ from cryptography import x509
 from cryptography.hazmat.primitives import hashes, serialization
 from cryptography.hazmat.primitives.asymmetric import padding, rsa
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
-from jwt import PyJWS
+from jwt import Key, PyJWS
 
 from wabi.adapters.fayda.settings import FaydaSettings
 
@@ -52,7 +52,7 @@ def sign_body(body: bytes, keys: FaydaKeys) -> str:
     # PyJWT's is_payload_detached selects RFC 7797's unencoded payload, which IDA does not verify.
     compact_jws = PyJWS().encode(
         body,
-        keys.partner_private_key,
+        Key.load(keys.partner_private_key, "RS256"),
         algorithm="RS256",
         headers={"typ": None, "x5c": [base64.b64encode(keys.partner_certificate_der).decode()]},
     )
