@@ -1,7 +1,5 @@
-import { chooseArea, fillHelperProfile } from '../support/profile-steps';
+import { chooseArea, fillHelperProfile, pressButton } from '../support/profile-steps';
 import { expect, test } from '../support/screenshot-fixtures';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 const scrollToHeading = (page, name) =>
   page.getByRole('heading', { name, exact: true }).evaluate((heading) => {

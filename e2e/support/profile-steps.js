@@ -1,6 +1,8 @@
+export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
 export const chooseArea = async (page, t, areaName) => {
-  await page.getByRole('button', { name: t('profile.area.label'), exact: true }).click();
-  await page.getByRole('button', { name: t(`areas.${areaName}`), exact: true }).click();
+  await pressButton(page, t('profile.area.label'));
+  await pressButton(page, t(`areas.${areaName}`));
 };
 
 /** Fills in the required fields of the helper's profile editor, without saving. */
@@ -9,7 +11,7 @@ export const fillHelperProfile = async (page, t) => {
   await chooseArea(page, t, 'Bole');
   await page.getByRole('checkbox', { name: t('services.cooking') }).click();
   await page.getByRole('checkbox', { name: t('services.childcare') }).click();
-  await page.getByRole('button', { name: t('profile.schedule.presets.workweek') }).click();
+  await pressButton(page, t('profile.schedule.presets.workweek'));
   await page.getByLabel(t('profile.amount.min')).fill('4 500');
   await page.getByLabel(t('profile.amount.max')).fill('5,500');
 };

@@ -8,8 +8,13 @@ import { SPACING } from '../../constants/theme';
 import { toggleSelection } from '../../utils/selection';
 import FieldMessage from '../ui/field-message';
 
-// Fits the longest word of a service name. Where three such tiles do not fit, a row has two.
-const MIN_TILE_WIDTH = 92;
+const CHARACTER_WIDTH = 8;
+
+// A row has two tiles instead of three when that keeps the longest word on one line.
+const estimateTileWidth = (labels, fontScale) => {
+  const wordLengths = labels.flatMap((label) => label.split(' ')).map((word) => word.length);
+  return Math.max(...wordLengths) * CHARACTER_WIDTH * fontScale + SPACING.md;
+};
 
 const ServicesField = ({ control }) => {
   const { t } = useTranslation();
@@ -22,20 +27,22 @@ const ServicesField = ({ control }) => {
     name: 'services',
     rules: { required: t('profile.form.servicesRequired') },
   });
+  const labels = SERVICES.map((service) => t(`services.${service}`));
+  const minWidth = estimateTileWidth(labels, fontScale);
 
   return (
     <>
       <FieldMessage error={error?.message} />
       <View style={styles.tiles}>
-        {SERVICES.map((service) => (
+        {SERVICES.map((service, index) => (
           <ChoiceTile
             key={service}
             role="checkbox"
             service={service}
-            label={t(`services.${service}`)}
+            label={labels[index]}
             selected={value.includes(service)}
             onPress={() => onChange(toggleSelection(SERVICES, value, service))}
-            style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
+            style={[styles.tile, { minWidth }]}
           />
         ))}
       </View>

@@ -125,14 +125,15 @@ const AvailabilityGrid = ({ intervals, onChange }) => {
 const styles = StyleSheet.create({
   grid: { gap: SPACING.xs },
   row: { flexDirection: 'row', gap: SPACING.xs },
-  dayName: { alignSelf: 'center', width: 36 },
+  dayName: { alignSelf: 'center', width: 38 },
   columnHeader: {
     alignItems: 'center',
     flex: 1,
     justifyContent: 'space-between',
     paddingVertical: SPACING.xs,
   },
-  partName: { marginTop: SPACING.xs, maxWidth: 64, width: 64 },
+  // "Afternoon" is wider than its column on a 320-point screen.
+  partName: { alignSelf: 'stretch', marginHorizontal: -6, marginTop: SPACING.xs },
   cell: {
     alignItems: 'center',
     borderRadius: RADII.sm,
