@@ -49,23 +49,24 @@ const useStatusMutation = (mutationFn) => {
   });
 };
 
-const createUploadParts = async (images, { cardPhoto, selfiePhotos }) => {
+const createUploadParts = async (images, photos) => {
   const [idPhoto, selfie, ...livenessFrames] = await Promise.all(
-    [cardPhoto, ...selfiePhotos].map((photo, index) =>
-      images.createUploadPart(photo, `photo-${index}.jpg`),
-    ),
+    photos.map((photo, index) => images.createUploadPart(photo, `photo-${index}.jpg`)),
   );
   return { idPhoto, selfie, livenessFrames };
 };
 
-/** `initialStatus` is the status at the start of the attempt. Unmounting aborts the upload. */
+/**
+ * `mutate` takes `identity` and `photos`: the card, then the selfie's stills. `initialStatus` is
+ * the status at the start of the attempt. Unmounting aborts the upload.
+ */
 export const useSubmitVerification = (initialStatus) => {
   const { images } = usePlatform();
   const [progress, setProgress] = useState(0);
   const [abortController] = useState(() => new AbortController());
   useEffect(() => () => abortController.abort(), [abortController]);
 
-  const mutation = useStatusMutation(async ({ identity, ...photos }) => {
+  const mutation = useStatusMutation(async ({ identity, photos }) => {
     setProgress(0);
     // Repeating an upload that was accepted without a response would use a second attempt.
     const status = await fetchVerificationStatus();

@@ -1,3 +1,5 @@
+import { REJECTIONS } from '../constants/verification';
+
 const SLOW_CHECK_THRESHOLD_MS = 60_000;
 const SHORT_POLL_INTERVAL_MS = 2_000;
 const LONG_POLL_INTERVAL_MS = 15_000;
@@ -9,6 +11,9 @@ export const getVerificationStage = ({ result, requiresIssuerCode, retryAt }) =>
   if (result === 'fail') return retryAt ? 'attemptLimit' : 'rejected';
   return 'introduction';
 };
+
+/** Returns a key of REJECTIONS: a newer server can send a reason that this version lacks. */
+export const getRejectionReason = ({ reason }) => (reason in REJECTIONS ? reason : 'unknown');
 
 /** Returns the timestamp from which a pending check counts as slow. */
 export const getSlowCheckTime = ({ submittedAt }) =>

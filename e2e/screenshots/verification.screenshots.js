@@ -1,0 +1,167 @@
+import { REJECTIONS } from '../../mobile/constants/verification';
+import { createIdNumber } from '../support/api';
+import { expect, test } from '../support/screenshot-fixtures';
+import { createVerificationSteps } from '../support/verification-steps';
+
+const HOUR_MS = 3_600_000;
+const STATUS_URL = '**/verification/status';
+const SLOW_NETWORK = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: 8000 };
+
+const getTimestampAfter = (delayMs) => new Date(Date.now() + delayMs).toISOString();
+
+/** Opens the app at the verification step of onboarding. */
+const openVerification = async ({ api, openApp, t }, query) => {
+  const helper = await api.createHelper({ isVerified: false, hasProfile: false });
+  const page = await openApp(helper, query);
+  const steps = createVerificationSteps(page, t);
+  await steps.expectHeading('verification.introduction.title');
+  return { page, steps };
+};
+
+/** The fake checker reaches only some states, so `fields` overrides the status that it serves. */
+const overrideStatus = async (page, fields) => {
+  await page.route(STATUS_URL, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+  // A reconnect refetches the status.
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+};
+
+test('introduction', async ({ api, openApp, capture, t }) => {
+  const { page, steps } = await openVerification({ api, openApp, t });
+  await capture(page, '1-introduction');
+
+  await steps.pressButton('verification.introduction.start');
+  await capture(page, '1-introduction-consent');
+  await page.keyboard.press('Escape');
+
+  await overrideStatus(page, { isIssuerAvailable: false });
+  await expect(page.getByText(t('verification.outage.issuer'))).toBeVisible();
+  await capture(page, '1-introduction-issuer-unavailable');
+});
+
+test('identity', async ({ api, openApp, capture, t }) => {
+  const { page, steps } = await openVerification({ api, openApp, t }, { denied: 'camera' });
+  await steps.giveConsent();
+  await capture(page, '2-identity');
+
+  await steps.pressButton('verification.idNumber.help.title');
+  await capture(page, '2-identity-help');
+  await steps.pressButton('verification.idNumber.help.close');
+
+  await steps.fillIdentity('4821730519460382');
+  await steps.selectDatePart('year');
+  await capture(page, '2-identity-invalid');
+
+  await steps.fillIdentity(createIdNumber());
+  await capture(page, '2-identity-filled');
+
+  await steps.pressButton('ui.back');
+  await capture(page, '2-identity-leaving');
+  await steps.pressButton('verification.cancel.resume');
+
+  await steps.pressButton('common.continue');
+  await steps.expectHeading('verification.camera.blocked.title');
+  await capture(page, '3-camera-denied');
+});
+
+test('photos', async ({ api, openApp, capture, t }) => {
+  const { page, steps } = await openVerification({ api, openApp, t });
+  await steps.giveConsent();
+  await steps.fillIdentity(createIdNumber());
+  await steps.pressButton('common.continue');
+  await steps.expectHeading('verification.card.prompts.ready.title');
+  await capture(page, '3-card');
+
+  await steps.pressButton('verification.card.takePhoto');
+  await steps.expectHeading('verification.card.preview.title');
+  await capture(page, '3-card-preview');
+
+  await steps.pressButton('verification.preview.accept');
+  await capture(page, '4-selfie-1-guide');
+
+  await steps.pressButton('verification.selfie.guide.action');
+  await capture(page, '4-selfie-2-ready');
+
+  await steps.pressButton('verification.selfie.start');
+  await steps.expectHeading('verification.selfie.prompts.closeEyes.title');
+  await capture(page, '4-selfie-3-blink');
+
+  await steps.pressButton('verification.selfie.stop');
+  await steps.expectHeading('verification.selfie.prompts.interrupted.title');
+  await capture(page, '4-selfie-4-interrupted');
+
+  await steps.takeSelfie();
+  await capture(page, '4-selfie-5-preview');
+});
+
+test('submission', async ({ api, openApp, capture, t }) => {
+  const { page, steps } = await openVerification({ api, openApp, t });
+  const idNumber = createIdNumber('0004');
+  await steps.giveConsent();
+  await steps.completeSteps(idNumber);
+  await capture(page, '5-submit');
+
+  await page.context().setOffline(true);
+  await capture(page, '5-submit-offline');
+  await page.context().setOffline(false);
+
+  await page.route('**/verification', (route) => route.abort(), { times: 1 });
+  await steps.pressButton('verification.submit.send');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, '5-submit-dropped');
+
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.emulateNetworkConditions', SLOW_NETWORK);
+  await steps.pressButton('verification.submit.resend');
+  await expect(page.getByText(/^[2-9]\d%$/)).toBeVisible();
+  await capture(page, '5-submit-uploading');
+  await devTools.detach();
+
+  await steps.expectHeading('verification.issuerCode.title');
+  await capture(page, '6-issuer-code');
+
+  await page.getByLabel(t('auth.code.label')).fill('000000');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, '6-issuer-code-wrong');
+
+  await page.reload();
+  await steps.fillIdNumber(idNumber);
+  await capture(page, '6-issuer-code-after-restart');
+
+  await page.getByLabel(t('auth.code.label')).fill('123456');
+  await steps.expectHeading('verification.verified.title');
+  await capture(page, '8-verified');
+});
+
+test('pending', async ({ api, openApp, capture, t }) => {
+  const { page, steps } = await openVerification({ api, openApp, t });
+  const fieldsByPhase = {
+    checking: { submittedAt: getTimestampAfter(0) },
+    slow: { submittedAt: getTimestampAfter(-HOUR_MS) },
+    moderator: { submittedAt: getTimestampAfter(-HOUR_MS), isAwaitingModerator: true },
+  };
+
+  for (const [phase, fields] of Object.entries(fieldsByPhase)) {
+    await overrideStatus(page, { result: 'pending', ...fields });
+    await steps.expectHeading(`verification.pending.phases.${phase}.title`);
+    await capture(page, `7-pending-${phase}`);
+  }
+});
+
+test('rejections', async ({ api, openApp, capture, t }) => {
+  const { page, steps } = await openVerification({ api, openApp, t });
+
+  for (const reason of Object.keys(REJECTIONS)) {
+    await overrideStatus(page, { result: 'fail', reason, remainingAttempts: 2 });
+    await steps.expectHeading(`verification.reasons.${reason}.title`);
+    await capture(page, `9-rejected-${reason}`);
+  }
+
+  const retryAt = getTimestampAfter(20 * HOUR_MS);
+  await overrideStatus(page, { result: 'fail', reason: 'selfie_too_dark', retryAt });
+  await steps.expectHeading('verification.attemptLimit.title');
+  await capture(page, '9-attempt-limit');
+});

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import StatusScreen from './status-screen';
+import { useIsOnline } from '../../../hooks/use-is-online';
+import { useIsShortWindow } from '../../../hooks/use-is-short-window';
+import { useIssuerCode } from '../../../hooks/use-issuer-code';
+import { getErrorMessage } from '../../../utils/error-message';
+import AuthHeading from '../../auth/auth-heading';
+import ResendButton from '../../auth/resend-button';
+import Illustration from '../../illustrations/illustration';
+import ErrorNotice from '../../system/error-notice';
+import Banner from '../../ui/banner';
+import Button from '../../ui/button';
+import CodeInput, { CODE_LENGTH } from '../../ui/code-input';
+import Text from '../../ui/text';
+import IdNumberField from '../id-number-field';
+import OutageNotice from '../outage-notice';
+
+const formatDestination = (maskedPhone, t) =>
+  maskedPhone
+    ? t('verification.issuerCode.sentTo', { phone: maskedPhone.replaceAll('X', '•') })
+    : t('verification.issuerCode.sent');
+
+const IssuerCode = ({ status, idNumber, onStartAttempt }) => {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isShortWindow = useIsShortWindow();
+  const { control, code, changeCode, confirmCode, confirmation, resendCode, resend, resendAt } =
+    useIssuerCode(idNumber);
+  const needsIdNumber = !idNumber;
+
+  return (
+    <StatusScreen
+      footer={
+        <>
+          <OutageNotice isIssuerAvailable={status.isIssuerAvailable} />
+          <Button
+            label={t('common.continue')}
+            disabled={!isOnline || code.length < CODE_LENGTH}
+            loading={confirmation.isPending}
+            onPress={() => confirmCode(code)}
+          />
+        </>
+      }
+    >
+      {!isShortWindow && !needsIdNumber && (
+        <View style={styles.illustration}>
+          <Illustration name="issuerCode" width={180} />
+        </View>
+      )}
+      <AuthHeading
+        title={t('verification.issuerCode.title')}
+        message={formatDestination(status.maskedIssuerPhone, t)}
+      />
+      {needsIdNumber && (
+        <>
+          <Banner icon="lock-closed" message={t('verification.issuerCode.idNumberNeeded')} />
+          <IdNumberField control={control} />
+          <Text variant="label">{t('auth.code.label')}</Text>
+        </>
+      )}
+      <CodeInput
+        label={t('auth.code.label')}
+        value={code}
+        error={confirmation.error && getErrorMessage(confirmation.error, t)}
+        autoFocus={!needsIdNumber}
+        onChangeText={changeCode}
+        onComplete={isOnline ? confirmCode : undefined}
+      />
+      <ResendButton
+        resendAt={resendAt}
+        disabled={!isOnline}
+        loading={resend.isPending}
+        onPress={resendCode}
+      />
+      <ErrorNotice error={resend.error} />
+      <Button
+        variant="link"
+        compact
+        label={t('verification.issuerCode.restart')}
+        onPress={onStartAttempt}
+        style={styles.restart}
+      />
+    </StatusScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center' },
+  restart: { marginTop: 'auto' },
+});
+
+export default IssuerCode;

@@ -1,0 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `onChange` with 'active', 'inactive' or 'background'. */
+export const useAppStateChange = (onChange) => {
+  const handleChange = useEffectEvent(onChange);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => handleChange(state));
+    return () => subscription.remove();
+  }, []);
+};
