@@ -1,6 +1,7 @@
 import logging
 import re
 
+import httpx
 import pytest
 from sqlalchemy.exc import IntegrityError
 
@@ -40,6 +41,17 @@ async def test_logs_a_request_with_its_id_and_route_template(app, client, caplog
 
     expected_text = re.escape(f"INFO [{request_id}] wabi.requests: {expected}")
     assert re.fullmatch(rf"\S+ {expected_text} \d+ ms\n", caplog.text)
+
+
+async def test_a_500_response_has_the_id_of_its_log_line(app, caplog):
+    app.add_middleware(RequestLogMiddleware)
+    app.get("/failure")(lambda: 1 / 0)
+    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
+
+    async with httpx.AsyncClient(transport=transport) as client:
+        request_id = (await client.get("http://wabi.test/failure")).headers["X-Request-ID"]
+
+    assert f"[{request_id}] wabi.requests: GET /failure 500" in caplog.text
 
 
 def test_logs_the_constraint_of_a_database_error_without_its_values(duplicate_phone_error, caplog):

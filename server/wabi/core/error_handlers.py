@@ -5,6 +5,7 @@ import math
 from collections.abc import Mapping
 from http import HTTPStatus
 
+from asgi_correlation_id import correlation_id
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -68,7 +69,9 @@ async def handle_database_outage(_request: Request, error: Exception) -> JSONRes
 
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
     body = ErrorResponse(error=ErrorCode.INTERNAL_ERROR, message="Internal server error")
-    return build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)
+    # This handler runs outside the middleware that adds the header to every other response.
+    headers = {"X-Request-ID": correlation_id.get() or ""}
+    return build_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, body, headers)
 
 
 def register_error_handlers(app: FastAPI) -> None:

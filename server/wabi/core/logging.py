@@ -1,6 +1,7 @@
 """Production logs: every line has a request id, and none has personal data."""
 
 import logging
+import os
 import time
 import traceback
 from collections.abc import Iterator
@@ -107,6 +108,8 @@ def _describe_exception(error: BaseException) -> str:
             return f"{type_name}: {' '.join(str(error).split())}"
         case psycopg.Error():
             return f"{type_name}: SQLSTATE {error.sqlstate} {error.diag.constraint_name or ''}"
+        case OSError(errno=int(error_number)):
+            return f"{type_name}: {os.strerror(error_number)}"
         case _ if type_name.startswith("wabi."):
             return f"{type_name}: {error}"
         case _:

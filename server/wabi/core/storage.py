@@ -23,8 +23,11 @@ class FileStorage:
 
     async def delete_path(self, path: str) -> None:
         """Delete a file, or a directory with its content. A missing `path` is no error."""
-        with suppress(FileNotFoundError):
-            await asyncio.to_thread(self._get_file_system().rm, path, recursive=True)
+        file_system = self._get_file_system()
+        # Files first: an S3 store with real directories refuses to delete one that is not empty.
+        for entry_path in [*await asyncio.to_thread(file_system.find, path), path]:
+            with suppress(FileNotFoundError):
+                await asyncio.to_thread(file_system.rm, entry_path, recursive=True)
 
     def _get_file_system(self) -> DirFileSystem:
         # fsspec caches an instance per process. A stored one would break in a forked worker.
