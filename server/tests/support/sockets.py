@@ -8,6 +8,7 @@ from uuid import uuid4
 from websockets import ConnectionClosed, connect
 
 from tests.support.polling import TIMEOUT_SECONDS
+from wabi.chat.events import EVENT_CHANNEL, MessagesRead
 
 
 class SocketClient:
@@ -59,3 +60,13 @@ async def open_socket(server_address, user=None):
             await socket.send_frame("auth", token=user.token)
             await socket.receive_frame("ready")
         yield socket
+
+
+async def receive_pending_frames(socket, sql, user):
+    """Record the frames of everything committed so far, which a marker event follows in order."""
+    marker = MessagesRead(connection_id=uuid4(), sender_id=user.id, sequence_number=0)
+    sql.execute("SELECT pg_notify(%s, %s)", [EVENT_CHANNEL, marker.model_dump_json()])
+    with suppress(ConnectionClosed):
+        while (await socket.receive_frame("message.read"))["sequenceNumber"] != 0:
+            pass
+        socket.frames.pop()
