@@ -1,5 +1,6 @@
 import { ErrorBoundary } from 'react-error-boundary';
 
+import AppLock from './components/app-lock/app-lock';
 import AppProviders from './components/system/app-providers';
 import ToastHost from './components/ui/toast-host';
 import { useStartup } from './hooks/use-startup';
@@ -17,10 +18,12 @@ const App = ({ platform }) => {
 
   return (
     <AppProviders platform={platform}>
-      <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardCachedData}>
-        <RootNavigator />
-      </ErrorBoundary>
-      <ToastHost />
+      <AppLock>
+        <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardCachedData}>
+          <RootNavigator />
+        </ErrorBoundary>
+        <ToastHost />
+      </AppLock>
     </AppProviders>
   );
 };

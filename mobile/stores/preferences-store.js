@@ -15,10 +15,12 @@ export const usePreferencesStore = create(
       calendar: null,
       clock: null,
       isAppLockEnabled: false,
+      isNotificationPromptDismissed: false,
       setLanguage: (language) => set({ language }),
       setCalendar: (calendar) => set({ calendar }),
       setClock: (clock) => set({ clock }),
       setIsAppLockEnabled: (isAppLockEnabled) => set({ isAppLockEnabled }),
+      dismissNotificationPrompt: () => set({ isNotificationPromptDismissed: true }),
     }),
     {
       name: 'preferences',
