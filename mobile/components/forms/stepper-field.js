@@ -2,13 +2,15 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
 import { playSelectionHaptic } from '../../utils/haptics';
 import IconButton from '../ui/icon-button';
 import Text from '../ui/text';
 
 const StepperField = ({ control, name, label, min, max }) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const {
     field: { value, onChange },
   } = useController({ control, name });
@@ -23,9 +25,9 @@ const StepperField = ({ control, name, label, min, max }) => {
       <Text weight="semibold" style={styles.label}>
         {label}
       </Text>
-      <View style={styles.stepper}>
+      <View style={[styles.stepper, { backgroundColor: colors.fill }]}>
         <IconButton
-          variant="filled"
+          color="primaryText"
           icon="remove"
           label={t('profile.editor.decrease')}
           accessibilityHint={label}
@@ -42,7 +44,7 @@ const StepperField = ({ control, name, label, min, max }) => {
           {value}
         </Text>
         <IconButton
-          variant="filled"
+          color="primaryText"
           icon="add"
           label={t('profile.editor.increase')}
           accessibilityHint={label}
@@ -55,10 +57,10 @@ const StepperField = ({ control, name, label, min, max }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   label: { flexGrow: 1, flexShrink: 1 },
-  stepper: { alignItems: 'center', flexDirection: 'row', flexGrow: 1 },
-  value: { flexGrow: 1, minWidth: SIZES.touchTarget - SPACING.sm },
+  stepper: { alignItems: 'center', borderRadius: RADII.md, flexDirection: 'row', flexGrow: 1 },
+  value: { flexGrow: 1, minWidth: SPACING.xxl },
 });
 
 export default StepperField;

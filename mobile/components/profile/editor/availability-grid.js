@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   // "Afternoon" is wider than its column on a 320-point screen.
-  partName: { alignSelf: 'stretch', marginHorizontal: -6, marginTop: SPACING.xs },
+  partName: { alignSelf: 'stretch', fontSize: 11, marginHorizontal: -6, marginTop: SPACING.xs },
   cell: {
     alignItems: 'center',
     borderRadius: RADII.sm,
