@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { apiClient } from './api-client';
 import { revokeSignedOutTokens } from './auth-service';
+import { deleteOrphanedPhotos } from './photo-journal';
 import { subscribeToDeviceState } from './query-client';
 import { restoreSession } from './session-service';
 import { configureTokenStorage } from './token-storage';
@@ -19,6 +20,7 @@ export const initializeApp = async (platform) => {
 
   await Promise.all([usePreferencesStore.persist.rehydrate(), restoreSession()]);
 
+  deleteOrphanedPhotos(platform.images);
   revokeTokensWhenOnline(onlineManager.isOnline());
   onlineManager.subscribe(revokeTokensWhenOnline);
 };
