@@ -35,7 +35,10 @@ test('introduction', async ({ api, openApp, capture, t }) => {
 
   await steps.pressButton('verification.introduction.start');
   await capture(page, '1-introduction-consent');
-  await page.keyboard.press('Escape');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('ui.close') })
+    .click();
 
   await overrideStatus(page, { isIssuerAvailable: false });
   await expect(page.getByText(t('verification.outage.issuer'))).toBeVisible();

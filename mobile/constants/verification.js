@@ -23,7 +23,7 @@ export const TIP_ICONS = {
   fillOval: 'scan',
   showFace: 'happy',
   beAlone: 'person',
-  usePlainWall: 'square',
+  usePlainWall: 'image',
   faceLight: 'bulb',
   holdStill: 'hand-left',
   wipeLens: 'sparkles',
@@ -33,28 +33,24 @@ export const TIP_ICONS = {
   useOwnId: 'id-card',
 };
 
-const RECORD_REJECTION = { illustration: 'idRecordRejected', isAboutPhotos: false };
-const CARD_REJECTION = { illustration: 'cardRejected', isAboutPhotos: true };
-const SELFIE_REJECTION = { illustration: 'selfieRejected', isAboutPhotos: true };
-
 /** The advice for each `RejectionReason` of the API. `tips` are keys of TIP_ICONS. */
 export const REJECTIONS = {
-  id_not_found: { ...RECORD_REJECTION, tips: ['checkNumber', 'visitFayda'] },
-  id_inactive: { ...RECORD_REJECTION, tips: ['visitFayda', 'checkNumber'] },
-  dob_mismatch: { ...RECORD_REJECTION, tips: ['checkDate', 'checkCalendar'] },
-  issuer_phone_missing: { ...RECORD_REJECTION, tips: ['visitFayda'] },
+  id_not_found: { illustration: 'idRecordRejected', tips: ['checkNumber', 'visitFayda'] },
+  id_inactive: { illustration: 'idRecordRejected', tips: ['visitFayda', 'checkNumber'] },
+  dob_mismatch: { illustration: 'idRecordRejected', tips: ['checkDate', 'checkCalendar'] },
+  issuer_phone_missing: { illustration: 'idRecordRejected', tips: ['visitFayda'] },
   id_already_registered: {
-    ...RECORD_REJECTION,
+    illustration: 'idRecordRejected',
     tips: ['useOldNumber', 'contactSupport'],
     needsSupport: true,
   },
-  id_photo_unreadable: { ...CARD_REJECTION, tips: ['useDaylight', 'layCardFlat'] },
-  face_not_found: { ...SELFIE_REJECTION, tips: ['fillOval', 'showFace'] },
-  multiple_faces: { ...SELFIE_REJECTION, tips: ['beAlone', 'usePlainWall'] },
-  selfie_too_dark: { ...SELFIE_REJECTION, tips: ['useDaylight', 'faceLight'] },
-  selfie_blurry: { ...SELFIE_REJECTION, tips: ['holdStill', 'wipeLens'] },
-  blink_not_detected: { ...SELFIE_REJECTION, tips: ['awaitVibration', 'removeGlasses'] },
-  head_turn_not_detected: { ...SELFIE_REJECTION, tips: ['turnHead', 'holdStill'] },
-  face_mismatch: { ...SELFIE_REJECTION, tips: ['useOwnId', 'showFace'] },
-  unknown: { ...CARD_REJECTION, tips: ['useOwnId', 'useDaylight'] },
+  id_photo_unreadable: { illustration: 'cardRejected', tips: ['useDaylight', 'layCardFlat'] },
+  face_not_found: { illustration: 'selfieTooFar', tips: ['fillOval', 'showFace'] },
+  multiple_faces: { illustration: 'selfieWithTwoFaces', tips: ['beAlone', 'usePlainWall'] },
+  selfie_too_dark: { illustration: 'selfieTooDark', tips: ['useDaylight', 'faceLight'] },
+  selfie_blurry: { illustration: 'selfieBlurry', tips: ['holdStill', 'wipeLens'] },
+  blink_not_detected: { illustration: 'selfieBlink', tips: ['awaitVibration', 'removeGlasses'] },
+  head_turn_not_detected: { illustration: 'selfieHeadTurn', tips: ['turnHead', 'holdStill'] },
+  face_mismatch: { illustration: 'selfieRejected', tips: ['useOwnId', 'showFace'] },
+  unknown: { illustration: 'cardRejected', tips: ['useOwnId', 'useDaylight'] },
 };

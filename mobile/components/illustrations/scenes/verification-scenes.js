@@ -1,10 +1,10 @@
-import { G } from 'react-native-svg';
+import { Ellipse, G, Rect } from 'react-native-svg';
 
 import { PALETTE } from '../palette';
 import { CoffeePot, Cup } from '../parts/household';
 import { CardBack, CardFront, Shield } from '../parts/identity';
 import { Bubble, Camera, Phone } from '../parts/messaging';
-import { Woman } from '../parts/people';
+import { Person, Woman } from '../parts/people';
 import { Stroke } from '../parts/primitives';
 import Scene from '../parts/scene';
 import { Badge, Sparkle } from '../parts/symbols';
@@ -35,6 +35,14 @@ const VerificationSlow = () => (
   </Scene>
 );
 
+const VerificationReview = () => (
+  <Scene tone="warning">
+    <Person x={34} y={-24} />
+    <CardFront x={-18} y={22} scale={0.38} rotation={-6} />
+    <Badge symbol="clock" x={54} y={46} />
+  </Scene>
+);
+
 const Verified = () => (
   <Scene>
     <Shield scale={1.9} />
@@ -56,13 +64,67 @@ const CardRejected = () => (
   </Scene>
 );
 
-const SelfieRejected = () => (
+const Portrait = (womanProps) => <Woman y={-2} scale={0.85} isSmiling={false} {...womanProps} />;
+
+/** `children` are drawn on the phone's screen. */
+const SelfieRejected = ({ children = <Portrait /> }) => (
   <Scene tone="danger">
-    <Phone scale={1.1} rotation={-6}>
-      <Woman y={-2} scale={0.85} isSmiling={false} />
+    <Phone scale={1.2} rotation={-6}>
+      {children}
     </Phone>
-    <Badge symbol="alert" x={44} y={42} />
+    <Badge symbol="alert" x={46} y={44} />
   </Scene>
+);
+
+const SelfieTooFar = () => (
+  <SelfieRejected>
+    <Ellipse
+      rx={21}
+      ry={30}
+      fill="none"
+      stroke={PALETTE.darkGray}
+      strokeWidth={2}
+      strokeDasharray="5 4"
+    />
+    <Portrait x={-13} y={26} scale={0.38} />
+  </SelfieRejected>
+);
+
+const SelfieWithTwoFaces = () => (
+  <SelfieRejected>
+    <Person x={9} y={-20} scale={0.58} />
+    <Portrait x={-7} y={8} scale={0.64} />
+  </SelfieRejected>
+);
+
+const SelfieTooDark = () => (
+  <SelfieRejected>
+    <Portrait />
+    <Rect x={-27} y={-51} width={54} height={102} rx={7} fill={PALETTE.hair} opacity={0.78} />
+  </SelfieRejected>
+);
+
+const SelfieBlurry = () => (
+  <SelfieRejected>
+    <Portrait x={-1.5} />
+    <G opacity={0.5}>
+      <Portrait x={1.5} y={0} />
+    </G>
+    <Stroke d="M-39-22v22M-46-16v10M39-22v22M46-16v10" color={PALETTE.darkGray} width={3} />
+  </SelfieRejected>
+);
+
+const SelfieBlink = () => (
+  <SelfieRejected>
+    <Portrait areEyesClosed />
+  </SelfieRejected>
+);
+
+const SelfieHeadTurn = () => (
+  <SelfieRejected>
+    <Portrait isHeadTurned />
+    <Stroke d="M-13-28q13-10 26 0m-1.5-6.5 1.5 6.5-6.5 1" color={PALETTE.green} width={3} />
+  </SelfieRejected>
 );
 
 const IdRecordRejected = () => (
@@ -101,9 +163,16 @@ export const VERIFICATION_SCENES = {
   verificationIntro: VerificationIntro,
   verificationPending: VerificationPending,
   verificationSlow: VerificationSlow,
+  verificationReview: VerificationReview,
   verified: Verified,
   cardRejected: CardRejected,
   selfieRejected: SelfieRejected,
+  selfieTooFar: SelfieTooFar,
+  selfieWithTwoFaces: SelfieWithTwoFaces,
+  selfieTooDark: SelfieTooDark,
+  selfieBlurry: SelfieBlurry,
+  selfieBlink: SelfieBlink,
+  selfieHeadTurn: SelfieHeadTurn,
   idRecordRejected: IdRecordRejected,
   attemptLimit: AttemptLimit,
   cameraDenied: CameraDenied,

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import StepHeader from './step-header';
 import { RADII } from '../../../constants/theme';
 import { CARD_FORMAT } from '../../../constants/verification';
-import { ColorSchemeContext } from '../../../hooks/use-theme';
 import CameraGate from '../capture/camera-gate';
 import CapturedPhoto from '../capture/captured-photo';
 import CardCamera from '../capture/card-camera';
@@ -15,22 +14,27 @@ const CardStep = ({ photos, onPhotosChange, onContinue, onBack }) => {
   const [photo] = photos;
   const header = <StepHeader step={2} title={t('verification.card.title')} onBack={onBack} />;
 
+  if (!photo) {
+    return (
+      <CameraGate
+        header={header}
+        Camera={CardCamera}
+        colorScheme="dark"
+        onCaptured={onPhotosChange}
+      />
+    );
+  }
+
   return (
-    <ColorSchemeContext value="dark">
-      {photo ? (
-        <PhotoPreview
-          header={header}
-          title={t('verification.card.preview.title')}
-          message={t('verification.card.preview.message')}
-          onAccept={onContinue}
-          onRetake={() => onPhotosChange([])}
-        >
-          <CapturedPhoto photo={photo} label={t('verification.card.photo')} style={styles.photo} />
-        </PhotoPreview>
-      ) : (
-        <CameraGate header={header} Camera={CardCamera} onCaptured={onPhotosChange} />
-      )}
-    </ColorSchemeContext>
+    <PhotoPreview
+      header={header}
+      title={t('verification.card.preview.title')}
+      message={t('verification.card.preview.message')}
+      onAccept={onContinue}
+      onRetake={() => onPhotosChange([])}
+    >
+      <CapturedPhoto photo={photo} label={t('verification.card.photo')} style={styles.photo} />
+    </PhotoPreview>
   );
 };
 

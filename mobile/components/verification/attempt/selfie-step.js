@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import StepHeader from './step-header';
-import { ColorSchemeContext } from '../../../hooks/use-theme';
 import CameraGate from '../capture/camera-gate';
+import CapturedPhoto from '../capture/captured-photo';
 import PhotoPreview from '../capture/photo-preview';
+import PoseGrid from '../capture/pose-grid';
 import SelfieCamera from '../capture/selfie-camera';
 import SelfieGuide from '../capture/selfie-guide';
-import SelfieStills from '../capture/selfie-stills';
 
 const SelfieStep = ({ photos, onPhotosChange, onContinue, onBack }) => {
   const { t } = useTranslation();
@@ -20,9 +21,12 @@ const SelfieStep = ({ photos, onPhotosChange, onContinue, onBack }) => {
   if (photos.length === 0) {
     // A white screen lights the face, so the camera ignores the dark theme.
     return (
-      <ColorSchemeContext value="light">
-        <CameraGate header={header} Camera={SelfieCamera} onCaptured={onPhotosChange} />
-      </ColorSchemeContext>
+      <CameraGate
+        header={header}
+        Camera={SelfieCamera}
+        colorScheme="light"
+        onCaptured={onPhotosChange}
+      />
     );
   }
 
@@ -34,7 +38,11 @@ const SelfieStep = ({ photos, onPhotosChange, onContinue, onBack }) => {
       onAccept={onContinue}
       onRetake={() => onPhotosChange([])}
     >
-      <SelfieStills photos={photos} />
+      <PoseGrid
+        renderPicture={(_, index) => (
+          <CapturedPhoto photo={photos[index]} style={StyleSheet.absoluteFill} />
+        )}
+      />
     </PhotoPreview>
   );
 };

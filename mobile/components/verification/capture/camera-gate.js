@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCameraPermission } from '../../../hooks/use-camera-permission';
+import { ColorSchemeContext } from '../../../hooks/use-theme';
 import { usePlatform } from '../../../platform/platform-context';
 import Button from '../../ui/button';
 import EmptyState from '../../ui/empty-state';
@@ -28,7 +29,7 @@ const CameraProblem = ({ header, problem, ...buttonProps }) => {
 };
 
 /** Renders the component `Camera` while the camera is permitted and working, or else the remedy. */
-const CameraGate = ({ header, Camera, onCaptured }) => {
+const CameraGate = ({ header, Camera, colorScheme, onCaptured }) => {
   const { system } = usePlatform();
   const { permission, requestPermission } = useCameraPermission();
   const [hasFailed, setHasFailed] = useState(false);
@@ -57,7 +58,11 @@ const CameraGate = ({ header, Camera, onCaptured }) => {
     );
   }
 
-  return <Camera header={header} onCaptured={onCaptured} onError={() => setHasFailed(true)} />;
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      <Camera header={header} onCaptured={onCaptured} onError={() => setHasFailed(true)} />
+    </ColorSchemeContext>
+  );
 };
 
 export default CameraGate;

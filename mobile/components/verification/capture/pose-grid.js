@@ -18,7 +18,7 @@ const PoseGrid = ({ renderPicture }) => {
     <View style={styles.grid}>
       {SELFIE_POSES.map(({ name }, index) => (
         <View key={name} style={styles.cell}>
-          <View style={[styles.picture, { backgroundColor: colors.primaryTint, height }]}>
+          <View style={[styles.picture, { backgroundColor: colors.primaryBorder, height }]}>
             {renderPicture(name, index)}
             <View style={[styles.symbol, { backgroundColor: colors.primary }]}>
               <PoseSymbol poseName={name} size={22} color="onPrimary" />

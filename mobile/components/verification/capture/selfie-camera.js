@@ -40,7 +40,7 @@ const SelfieCamera = ({ header, onCaptured, onError }) => {
           />
         )
       }
-      contentStyle={isShortWindow && styles.shortContent}
+      contentStyle={[styles.content, isShortWindow && styles.shortContent]}
     >
       <SelfieOval countdown={countdown}>
         <camera.View {...cameraProps} facing="front" onError={onError} style={styles.camera} />
@@ -58,6 +58,7 @@ const SelfieCamera = ({ header, onCaptured, onError }) => {
 
 const styles = StyleSheet.create({
   camera: { flex: 1 },
+  content: { justifyContent: 'center' },
   shortContent: { paddingBottom: 0 },
   // Room for a message of two lines, so that the oval keeps its size from pose to pose.
   prompt: { minHeight: 92 },

@@ -12,10 +12,16 @@ import Banner from '../../ui/banner';
 import Button from '../../ui/button';
 import Screen from '../../ui/screen';
 
-const VIBRATION_PATH = 'M-27-16l-3 4 3 4-3 4 3 4M27-16l3 4-3 4 3 4-3 4';
+const VIBRATION_PATH = 'M-24-20l-3 4 3 4-3 4 3 4M24-20l3 4-3 4 3 4-3 4';
 
 const renderPosePicture = (poseName) => (
-  <Svg aria-hidden width="100%" height="100%" viewBox="-34 -27 68 64">
+  <Svg
+    aria-hidden
+    width="100%"
+    height="100%"
+    viewBox="-32 -28 64 59"
+    preserveAspectRatio="xMidYMax meet"
+  >
     <Woman areEyesClosed={poseName === 'closeEyes'} isHeadTurned={poseName === 'turnHead'} />
     {poseName === 'openEyes' && <Stroke d={VIBRATION_PATH} color={PALETTE.ochre} width={1.6} />}
   </Svg>

@@ -13,7 +13,7 @@ import ListRow from '../../ui/list-row';
 const ILLUSTRATIONS = {
   checking: 'verificationPending',
   slow: 'verificationSlow',
-  moderator: 'verificationSlow',
+  moderator: 'verificationReview',
 };
 
 const Pending = ({ status }) => {

@@ -13,7 +13,6 @@ import OutageNotice from '../outage-notice';
 const Rejected = ({ status, onStartAttempt }) => {
   const { t } = useTranslation();
   const reason = getRejectionReason(status);
-  const { illustration, isAboutPhotos } = REJECTIONS[reason];
 
   return (
     <StatusScreen
@@ -22,11 +21,7 @@ const Rejected = ({ status, onStartAttempt }) => {
           <Text variant="secondary" align="center">
             {t('verification.remainingAttempts', { count: status.remainingAttempts })}
           </Text>
-          <Button
-            icon={isAboutPhotos ? 'camera' : 'refresh'}
-            label={t('common.tryAgain')}
-            onPress={onStartAttempt}
-          />
+          <Button icon="refresh" label={t('common.tryAgain')} onPress={onStartAttempt} />
           <LeaveButton />
         </>
       }
@@ -34,7 +29,7 @@ const Rejected = ({ status, onStartAttempt }) => {
       <OutageNotice isIssuerAvailable={status.isIssuerAvailable} />
       <EmptyState
         large
-        illustration={illustration}
+        illustration={REJECTIONS[reason].illustration}
         title={t(`verification.reasons.${reason}.title`)}
         message={t(`verification.reasons.${reason}.message`)}
       >
