@@ -1,4 +1,10 @@
-import { chooseArea, fillHelperProfile, pressButton } from '../support/profile-steps';
+import {
+  chooseArea,
+  createMatchingPair,
+  fillHelperProfile,
+  openProfile,
+  pressButton,
+} from '../support/profile-steps';
 import { expect, test } from '../support/screenshot-fixtures';
 
 const scrollToHeading = (page, name) =>
@@ -17,6 +23,14 @@ const pickPhoto = async (page, t, source) => {
   await pressButton(page, t('profile.photo.add'));
   await pressButton(page, t(`profile.photo.${source}`));
 };
+
+const createReview = async ({ api, sql }, { author, subject, ...review }) => {
+  const { id } = await api.createActiveConnection(author, subject);
+  await sql("UPDATE connections SET responded_at = now() - interval '2 days' WHERE id = $1", [id]);
+  await api.call(author, 'POST', '/reviews', { connectionId: id, ...review });
+};
+
+const openTab = (page, name) => page.getByRole('tab', { name }).last().click();
 
 test('helper editor', async ({ api, openApp, capture, t }) => {
   const page = await openOnboarding({ openApp, t }, await api.createHelper({ hasProfile: false }));
@@ -100,4 +114,82 @@ test('family editor', async ({ api, openApp, capture, t }) => {
   await page.context().setOffline(true);
   await expect(page.getByText(t('profile.form.offline'))).toBeVisible();
   await capture(page, 'state-offline');
+});
+
+test('helper detail', async ({ api, sql, openApp, capture, t }) => {
+  const { family, helper } = await createMatchingPair(api, {
+    services: ['cooking', 'childcare', 'laundry'],
+  });
+  await createReview(
+    { api, sql },
+    {
+      author: await api.createFamily({ displayName: 'Selam Girma' }),
+      subject: helper,
+      stars: 5,
+      comment: 'Always on time, and our children love her cooking.',
+    },
+  );
+  const page = await openApp(family);
+  await openProfile(page, helper);
+  await expect(page.getByText(t('profile.match.title'))).toBeVisible();
+  await pressButton(page, t('ui.idVerified'));
+  await capture(page, 'detail-03-badge');
+  await pressButton(page, t('profile.badge.close'));
+  await capture(page, 'detail-01-helper');
+  await scrollToHeading(page, t('profile.detail.services'));
+  await capture(page, 'detail-02-helper-scrolled');
+
+  await page.context().setOffline(true);
+  await capture(page, 'detail-04-offline');
+});
+
+test('weak match detail', async ({ api, openApp, capture, t }) => {
+  const { family, helper, post } = await createMatchingPair(api, {
+    displayName: 'Meron Gebremedhin Woldegiorgis',
+    areaName: 'Nifas Silk-Lafto',
+    services: ['cooking', 'cleaning'],
+    availability: [1, 2, 3].map((day) => ({ day, start: '06:00', end: '18:00' })),
+    liveIn: true,
+    wageMin: 10000,
+    wageMax: 12000,
+    experienceYears: 12,
+  });
+  await api.requestConnection(helper, family, post);
+  const page = await openApp(family);
+  await openTab(page, t('navigation.connections'));
+  await openProfile(page, helper);
+  await expect(page.getByText(t('profile.match.liveInCap'))).toBeVisible();
+  await capture(page, 'detail-05-long-name');
+  await scrollToHeading(page, t('profile.match.title'));
+  await capture(page, 'detail-06-weak-match');
+});
+
+test('family detail', async ({ api, openApp, capture, t }) => {
+  const { family, helper } = await createMatchingPair(api);
+  await api.createPost(family, { services: ['cleaning'], budgetMin: 2500, budgetMax: 3000 });
+  await api.requestConnection(family, helper);
+  const page = await openApp(helper);
+  await openTab(page, t('navigation.connections'));
+  await openProfile(page, family);
+  await expect(page.getByText(t('profile.detail.household'))).toBeVisible();
+  await capture(page, 'detail-07-family');
+});
+
+test('detail states', async ({ api, openApp, capture, t }) => {
+  const { family, helper } = await createMatchingPair(api);
+  const page = await openApp(family);
+  const { promise: released, resolve: release } = Promise.withResolvers();
+  await page.route(`**/users/${helper.id}?*`, (route) => released.then(() => route.abort()));
+  await openProfile(page, helper);
+  await capture(page, 'detail-08-loading');
+
+  release();
+  await expect(page.getByText(t('ui.error.title'))).toBeVisible();
+  await capture(page, 'detail-09-error');
+
+  await page.unrouteAll();
+  await api.call(helper, 'POST', '/blocks', { blockedId: family.id });
+  await pressButton(page, t('ui.retry'));
+  await expect(page.getByText(t('ui.unavailable.title'))).toBeVisible();
+  await capture(page, 'detail-10-unavailable');
 });

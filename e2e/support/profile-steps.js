@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 export const chooseArea = async (page, t, areaName) => {
@@ -15,3 +17,19 @@ export const fillHelperProfile = async (page, t) => {
   await page.getByLabel(t('profile.amount.min')).fill('4 500');
   await page.getByLabel(t('profile.amount.max')).fill('5,500');
 };
+
+/** Creates a family, its post and a helper 3 km away, far from other tests' users. */
+export const createMatchingPair = async (api, helperOptions) => {
+  const lat = randomInt(50, 80) / 10;
+  const lng = randomInt(410, 460) / 10;
+  const family = await api.createFamily({ lat, lng });
+  const helper = await api.createHelper({ lat: lat + 0.025, lng, ...helperOptions });
+  return { family, helper, post: await api.createPost(family, { lat, lng }) };
+};
+
+/** Opens the profile from the first card on the current tab that names `user`. */
+export const openProfile = (page, user) =>
+  page
+    .getByRole('button', { name: new RegExp(`^${user.displayName}`) })
+    .first()
+    .click();
