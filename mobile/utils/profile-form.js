@@ -1,7 +1,5 @@
 import { formatNumber, parseWholeNumber } from './number';
 
-const MAX_INTERVAL_COUNT = 42;
-
 const formatAmount = (amount) => (amount ? formatNumber(amount) : '');
 
 const buildHelperValues = (profile) => ({
@@ -39,10 +37,3 @@ export const buildProfileBody = (role, values) =>
         wageMax: parseWholeNumber(values.wageMax),
       }
     : values;
-
-export const validateAvailability = (intervals, t) => {
-  if (intervals.length === 0) return t('profile.schedule.required');
-  if (intervals.length > MAX_INTERVAL_COUNT) return t('profile.schedule.tooManyIntervals');
-  if (intervals.some(({ start, end }) => start === end)) return t('profile.schedule.equalTimes');
-  return true;
-};

@@ -1,3 +1,45 @@
-const PostEditorScreen = () => null;
+import { useTranslation } from 'react-i18next';
+
+import PostForm from '../../components/posts/post-form';
+import PostMenu from '../../components/posts/post-menu';
+import Header from '../../components/ui/header';
+import QueryState, { isUnavailable } from '../../components/ui/query-state';
+import Screen from '../../components/ui/screen';
+import { useMe } from '../../hooks/use-me';
+import { usePost } from '../../hooks/use-posts';
+import { buildNewPostValues, buildPostValues } from '../../utils/post-form';
+
+const FINAL_ACTIONS = ['close', 'delete'];
+
+const PostEditorScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { data: me } = useMe();
+  const postId = route.params?.postId;
+  const query = usePost(postId);
+  const post = isUnavailable(query) ? undefined : query.data;
+
+  const leaveAfterFinalAction = (action) => {
+    if (FINAL_ACTIONS.includes(action)) navigation.goBack();
+  };
+
+  const header = (
+    <Header
+      title={postId ? t('posts.editor.editTitle') : t('posts.editor.createTitle')}
+      onClose={navigation.goBack}
+      right={post && <PostMenu post={post} onDone={leaveAfterFinalAction} />}
+    />
+  );
+
+  if (postId && !post) {
+    return (
+      <Screen scrollable header={header}>
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+
+  const defaultValues = post ? buildPostValues(post) : buildNewPostValues(me.profile);
+  return <PostForm postId={postId} defaultValues={defaultValues} header={header} />;
+};
 
 export default PostEditorScreen;

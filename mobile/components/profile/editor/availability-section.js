@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import AvailabilityGrid from './availability-grid';
 import AvailabilityPresets from './availability-presets';
-import ExactHoursEditor from './exact-hours-editor';
-import { validateAvailability } from '../../../utils/profile-form';
 import { countWeeklyHours } from '../../../utils/schedule';
+import { buildScheduleRules } from '../../../utils/schedule-rules';
+import ExactHoursEditor from '../../forms/exact-hours-editor';
 import FormSection from '../../forms/form-section';
 import FieldMessage from '../../ui/field-message';
 import SegmentedControl from '../../ui/segmented-control';
@@ -22,7 +22,7 @@ const AvailabilitySection = ({ control }) => {
   } = useController({
     control,
     name: 'availability',
-    rules: { validate: (value) => validateAvailability(value, t) },
+    rules: buildScheduleRules(t, { requiredMessage: t('profile.schedule.required') }),
   });
   const hourCount = countWeeklyHours(intervals);
 

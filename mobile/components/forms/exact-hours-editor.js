@@ -1,10 +1,10 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { expandGroups, groupIntervals } from '../../../utils/schedule';
-import HoursPicker from '../../forms/hours-picker';
-import Button from '../../ui/button';
-import Divider from '../../ui/divider';
+import HoursPicker from './hours-picker';
+import { expandGroups, groupIntervals } from '../../utils/schedule';
+import Button from '../ui/button';
+import Divider from '../ui/divider';
 
 const NEW_GROUP = { days: [], start: '08:00', end: '17:00' };
 
