@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useBlockUser } from '../../hooks/use-blocks';
-import { useIsOnline } from '../../hooks/use-is-online';
 import { showToast } from '../../stores/toast-store';
 import { formatUserName } from '../../utils/user-name';
-import Banner from '../ui/banner';
 import ConfirmSheet from '../ui/confirm-sheet';
 
 const BlockSheet = ({ user, visible, onClose, onBlocked }) => {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const name = formatUserName(user, t);
 
   const blockUser = useBlockUser({
@@ -36,11 +33,9 @@ const BlockSheet = ({ user, visible, onClose, onBlocked }) => {
       confirmLabel={t('safety.block.confirm')}
       onConfirm={() => blockUser.mutate(user.id)}
       pending={blockUser.isPending}
-      disabled={!isOnline}
+      requiresNetwork
       error={blockUser.error}
-    >
-      {!isOnline && <Banner tone="neutral" icon="cloud-offline" message={t('safety.offline')} />}
-    </ConfirmSheet>
+    />
   );
 };
 

@@ -7,6 +7,7 @@ import IconTile from './icon-tile';
 import Sheet from './sheet';
 import Text from './text';
 import { SPACING } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/use-is-online';
 import { getErrorMessage } from '../../utils/error-message';
 
 /** `message` states the consequence of confirming. The sheet cannot be closed while `pending`. */
@@ -22,10 +23,12 @@ const ConfirmSheet = ({
   destructive = false,
   pending = false,
   disabled = false,
+  requiresNetwork = false,
   error,
   children,
 }) => {
   const { t } = useTranslation();
+  const isNetworkMissing = !useIsOnline() && requiresNetwork;
 
   const closeUnlessPending = () => {
     if (!pending) onClose();
@@ -41,7 +44,7 @@ const ConfirmSheet = ({
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
             loading={pending}
-            disabled={disabled}
+            disabled={disabled || isNetworkMissing}
             onPress={() => onConfirm()}
           />
           <Button
@@ -63,6 +66,9 @@ const ConfirmSheet = ({
         </Text>
       </View>
       {children}
+      {isNetworkMissing && (
+        <Banner tone="neutral" icon="cloud-offline" message={t('ui.needsInternet')} />
+      )}
       {error && <Banner tone="danger" message={getErrorMessage(error, t)} />}
     </Sheet>
   );
