@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 const TICK_INTERVAL_MS = 250;
 
-const subscribeToClock = (listener) => {
+export const subscribeToClock = (listener) => {
   const intervalId = setInterval(listener, TICK_INTERVAL_MS);
   return () => clearInterval(intervalId);
 };

@@ -29,5 +29,6 @@ export const useSaveReview = ({ connectionId, reviewId }) =>
   useMutation({
     mutationFn: (values) =>
       reviewId ? updateReview(reviewId, values) : createReview({ connectionId, ...values }),
-    onSuccess: () => RATING_QUERY_KEYS.forEach(refreshQueries),
+    // After `review_exists`, the refreshed status supplies the `reviewId` for the next attempt.
+    onSettled: () => RATING_QUERY_KEYS.forEach(refreshQueries),
   });

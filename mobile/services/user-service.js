@@ -19,3 +19,5 @@ export const updateMe = async (body) => (await apiClient.patch('/me', body)).dat
 
 /** @returns {Promise<Schemas['BadgeCounts']>} */
 export const fetchBadgeCounts = async () => (await apiClient.get('/me/badge-counts')).data;
+
+export const deleteMe = () => apiClient.delete('/me');
