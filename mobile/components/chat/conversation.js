@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import ChatNotices from './chat-notices';
+import ChatSkeleton from './chat-skeleton';
+import EmptyChat from './empty-chat';
+import MessageList from './message-list';
+import { SPACING } from '../../constants/theme';
+import { useMessageHistory, useOutboxMessages } from '../../hooks/use-messages';
+import { useReadReceipts } from '../../hooks/use-read-receipts';
+import { useAuthStore } from '../../stores/auth-store';
+import { buildChatRows } from '../../utils/chat-rows';
+import QueryState from '../ui/query-state';
+
+const EMPTY_HISTORY = [];
+
+const Conversation = ({ connection }) => {
+  const userId = useAuthStore((state) => state.userId);
+  const historyQuery = useMessageHistory(connection.id);
+  const history = historyQuery.data ?? EMPTY_HISTORY;
+  const outboxMessages = useOutboxMessages(connection.id);
+  const rows = useMemo(
+    () => buildChatRows({ history, outboxMessages, userId }),
+    [history, outboxMessages, userId],
+  );
+  useReadReceipts(connection, history);
+
+  return (
+    <>
+      <ChatNotices connection={connection} />
+      {rows.length > 0 ? (
+        <MessageList connection={connection} history={history} rows={rows} />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+          <QueryState query={historyQuery} skeleton={<ChatSkeleton />}>
+            {() => <EmptyChat connection={connection} />}
+          </QueryState>
+        </ScrollView>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg },
+});
+
+export default Conversation;

@@ -1,0 +1,83 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
+import { usePlatform } from '../../platform/platform-context';
+import { showErrorToast, showToast } from '../../stores/toast-store';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { formatPhoneNumber } from '../../utils/phone-number';
+import Button from '../ui/button';
+import Card from '../ui/card';
+import IconButton from '../ui/icon-button';
+import PopIn from '../ui/pop-in';
+import Text from '../ui/text';
+
+/** `isNew` is true when the second share happened while this chat was open. */
+const RevealedPhone = ({ phone, compact, isNew }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { system } = usePlatform();
+  const Container = isNew ? PopIn : View;
+
+  useEffect(() => {
+    if (isNew) playSuccessHaptic();
+  }, [isNew]);
+
+  const copyNumber = async () => {
+    await system.copyText(phone);
+    showToast(t('chat.phone.copied'));
+  };
+
+  const dialNumber = async () => {
+    const isDialerOpen = await system.dialNumber(phone);
+    if (!isDialerOpen) showErrorToast(t('chat.phone.cannotCall'));
+  };
+
+  const callProps = { icon: 'call', label: t('chat.phone.call'), onPress: dialNumber };
+
+  return (
+    <Container>
+      <Card tone="primary" style={[styles.card, compact && styles.compactCard]}>
+        <View aria-live="polite" style={styles.labels}>
+          {!compact && (
+            <Text variant="caption" weight="semibold" color="primaryText">
+              {t('chat.phone.revealed.title')}
+            </Text>
+          )}
+          <Text variant="subtitle" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+            {formatPhoneNumber(phone)}
+          </Text>
+        </View>
+        <IconButton
+          icon="copy-outline"
+          variant="filled"
+          label={t('chat.phone.copy')}
+          onPress={copyNumber}
+          style={[styles.squareButton, { backgroundColor: colors.surfaceRaised }]}
+        />
+        {compact ? (
+          <IconButton variant="primary" style={styles.squareButton} {...callProps} />
+        ) : (
+          <Button compact {...callProps} />
+        )}
+      </Card>
+    </Container>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    paddingLeft: SPACING.lg,
+  },
+  compactCard: { padding: SPACING.sm },
+  labels: { flex: 1 },
+  squareButton: { borderRadius: RADII.md },
+});
+
+export default RevealedPhone;

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import ChatCard from './chat-card';
+import EmptyConnections from './empty-connections';
+import { SPACING } from '../../constants/theme';
+import { useConnections } from '../../hooks/use-connections';
+import Button from '../ui/button';
+import PagedList from '../ui/paged-list';
+import QueryState from '../ui/query-state';
+import SectionHeading from '../ui/section-heading';
+
+const renderChat = ({ item }) => <ChatCard connection={item} />;
+
+const PastChats = ({ query }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.section}>
+      <SectionHeading title={t('connections.views.past')} />
+      <QueryState query={query}>
+        {(connections) =>
+          connections.map((connection) => <ChatCard key={connection.id} connection={connection} />)
+        }
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          label={t('connections.showMore')}
+          variant="link"
+          loading={query.isFetching}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </View>
+  );
+};
+
+/** The active connections, followed by the ended ones. */
+const ChatList = () => {
+  const activeQuery = useConnections('active');
+  const pastQuery = useConnections('past');
+  const isActiveListComplete = activeQuery.data !== undefined && !activeQuery.hasNextPage;
+  const hasPastSection = pastQuery.data?.length > 0 || pastQuery.isLoadingError;
+
+  return (
+    <PagedList
+      query={activeQuery}
+      renderItem={renderChat}
+      emptyState={<EmptyConnections view="active" compact={hasPastSection} />}
+      footer={isActiveListComplete && hasPastSection && <PastChats query={pastQuery} />}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.md, paddingTop: SPACING.lg },
+});
+
+export default ChatList;

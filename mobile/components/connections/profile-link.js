@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { getProfileParams } from '../../utils/connection';
+import { formatUserName } from '../../utils/user-name';
+import UserAvatar from '../profile/user-avatar';
+import Pressable from '../ui/pressable';
+import Text from '../ui/text';
+
+/** The photo and name of the other user of `connection`, above a line of `children`. */
+const ProfileLink = ({ connection, avatarSize, nameVariant, children }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+
+  return (
+    <Pressable
+      disabled={!connection.isProfileVisible}
+      onPress={() => navigate('ProfileDetail', getProfileParams(connection))}
+      style={styles.link}
+    >
+      <UserAvatar user={connection.otherUser} size={avatarSize} />
+      <View style={styles.labels}>
+        <Text variant={nameVariant} weight="semibold" numberOfLines={1}>
+          {formatUserName(connection.otherUser, t)}
+        </Text>
+        <View style={styles.details}>{children}</View>
+      </View>
+    </Pressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  link: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: SPACING.md },
+  labels: { flex: 1, gap: 2 },
+  details: {
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 2,
+  },
+});
+
+export default ProfileLink;
