@@ -7,10 +7,10 @@ import { compressPhoto, computeFrameCrop, deletePhotos } from '../utils/verifica
 const waitUnlessAborted = (durationMs, signal) =>
   new Promise((resolve) => {
     const timeoutId = setTimeout(resolve, durationMs);
-    signal.addEventListener('abort', () => {
+    signal.onabort = () => {
       clearTimeout(timeoutId);
       resolve();
-    });
+    };
   });
 
 /**

@@ -33,6 +33,8 @@ export const useSelfieSequence = (onCaptured) => {
   return {
     ...capture,
     countdown: capture.state === 'capturing' ? countdown : null,
-    startCapture: () => startCapture(runSequence),
+    startCapture: () => {
+      startCapture(runSequence);
+    },
   };
 };

@@ -8,7 +8,7 @@ const KEY_PREFIX = 'temporary-photo:';
 const getStorageKey = ({ uri }) => `${KEY_PREFIX}${uri}`;
 
 export const recordPhotos = (photos) =>
-  Promise.all(photos.map((photo) => AsyncStorage.setItem(getStorageKey(photo), '')));
+  Promise.all(photos.map((photo) => AsyncStorage.setItem(getStorageKey(photo), photo.uri)));
 
 export const deleteRecordedPhotos = async (images, photos) => {
   await deletePhotos(images, photos);
@@ -17,8 +17,7 @@ export const deleteRecordedPhotos = async (images, photos) => {
 
 /** Deletes the files that an earlier run of the app recorded and did not delete. */
 export const deleteOrphanedPhotos = async (images) => {
-  const photos = (await AsyncStorage.getAllKeys())
-    .filter((key) => key.startsWith(KEY_PREFIX))
-    .map((key) => ({ uri: key.slice(KEY_PREFIX.length) }));
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const photos = (await AsyncStorage.multiGet(keys)).map(([, uri]) => ({ uri }));
   await deleteRecordedPhotos(images, photos);
 };

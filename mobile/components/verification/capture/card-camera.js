@@ -27,11 +27,7 @@ const CardCamera = ({ header, onCaptured, onError }) => {
 
   return (
     <Screen padded={false} background="surface" header={header}>
-      <View
-        testID="card-viewfinder"
-        onLayout={(event) => setView(event.nativeEvent.layout)}
-        style={styles.viewfinder}
-      >
+      <View onLayout={(event) => setView(event.nativeEvent.layout)} style={styles.viewfinder}>
         <camera.View
           {...cameraProps}
           facing="back"
