@@ -3,15 +3,13 @@
 import asyncio
 import logging
 import signal
-import subprocess
 import sys
-from collections.abc import Iterator
-from contextlib import contextmanager
 
 import psycopg
 import uvicorn
 
 from dev.adapters import adapters
+from dev.celery_process import WORKER_ARGUMENTS, run_celery
 from dev.databases import create_missing_database, describe_database_error
 from dev.demo.loader import load_demo_data
 from dev.settings import DevSettings
@@ -31,24 +29,13 @@ def prepare_database(settings: DevSettings) -> None:
     asyncio.run(load_demo_data(resources))
 
 
-@contextmanager
-def run_celery(*arguments: str) -> Iterator[None]:
-    command = [sys.executable, "-m", "celery", "--quiet", "--app", "dev.worker", *arguments]
-    with subprocess.Popen(command) as process:
-        try:
-            yield
-        finally:
-            process.terminate()
-
-
 def main() -> None:
     settings = DevSettings()
     prepare_database(settings)
     logging.basicConfig(level=logging.INFO, format="%(levelname)s %(message)s")
     # SIGTERM must unwind the stack as Ctrl-C does, or the Celery processes would be left running.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
-    # The solo pool does not fork, which is unsafe on macOS.
-    with run_celery("worker", "--pool", "solo"), run_celery("beat"):
+    with run_celery(*WORKER_ARGUMENTS), run_celery("beat"):
         uvicorn.run(
             "dev.api:app", host=settings.api_host, port=settings.api_port, **UVICORN_OPTIONS
         )
