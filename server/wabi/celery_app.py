@@ -1,6 +1,7 @@
 """Builds the Celery application that runs and schedules every feature's jobs."""
 
 import asyncio
+from contextvars import copy_context
 
 from celery import Celery
 
@@ -34,7 +35,8 @@ def create_worker_app(settings: Settings, adapters: Adapters) -> Celery:
     def register_job(job: Job) -> None:
         @celery_app.task(name=job.name, ignore_result=True, shared=False)
         def run_job(**ids: str) -> None:
-            runner.run(job.function(resources, **ids))
+            # By default the runner reuses the first job's context, and with it that request id.
+            runner.run(job.function(resources, **ids), context=copy_context())
 
         if job.interval:
             seconds = job.interval.total_seconds()

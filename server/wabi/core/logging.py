@@ -24,6 +24,11 @@ def configure_logging() -> None:
     # At INFO, uvicorn logs the client address of every socket.
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("wabi").setLevel(logging.INFO)
+    propagate_request_ids()
+
+
+def propagate_request_ids() -> None:
+    """Log a job under the id of the request that queued it, and a periodic job under its own."""
     before_task_publish.connect(_attach_request_id)
     task_prerun.connect(_restore_request_id)
 
@@ -76,7 +81,6 @@ def _attach_request_id(headers: dict[str, Any], **_signal_arguments: Any) -> Non
 
 
 def _restore_request_id(task: Any, task_id: str, **_signal_arguments: Any) -> None:
-    """Log a job under the id of the request that queued it, and a periodic job under its own."""
     correlation_id.set(task.request.get("request_id") or task_id)
 
 
