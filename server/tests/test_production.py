@@ -84,6 +84,8 @@ def test_names_every_missing_setting():
         ("CELERY_BROKER_URL", "memory://"),
         ("KANNEL_PASSWORD", "changeme"),
         ("FAYDA_CLIENT_SECRET", "<your secret>"),
+        pytest.param("FAYDA_IDA_CERTIFICATE_FILE", __file__, id="certificate-not-pem"),
+        pytest.param("FAYDA_PARTNER_PRIVATE_KEY_FILE", __file__, id="key-not-pem"),
         ("MODERATOR_EMAILS", "abeba"),
         ("PUSH_GATEWAY_URL", "relay:8088"),
     ],
@@ -127,6 +129,13 @@ async def test_the_api_has_no_dev_route():
         response = await client.get("http://wabi.test/dev/demo-logins")
 
     assert response.status_code == 404
+
+
+def test_the_worker_names_the_missing_extra():
+    missing_libraries = patch("wabi.adapters.fayda_id_checker.find_spec", return_value=None)
+
+    with missing_libraries, pytest.raises(SystemExit, match="face-checks extra"):
+        runpy.run_module("wabi.worker")
 
 
 def test_migrate_creates_the_queue_of_the_database_broker(sql):

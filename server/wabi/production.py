@@ -5,6 +5,8 @@ from importlib.util import find_spec
 from itertools import pairwise
 from pathlib import Path
 
+from cryptography import x509
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings
@@ -49,7 +51,33 @@ class ProductionSettings(StrictSettings, Settings):
         return broker_url
 
 
-SETTINGS_CLASSES = (ProductionSettings, KannelSettings, FaydaSettings, SmtpSettings, GorushSettings)
+class ProductionFaydaSettings(FaydaSettings):
+    @field_validator("partner_private_key_file")
+    @classmethod
+    def require_private_key(cls, path: Path) -> Path:
+        try:
+            load_pem_private_key(path.read_bytes(), password=None)
+        except (OSError, TypeError, ValueError) as error:
+            raise ValueError("must be a readable, unencrypted PEM private key") from error
+        return path
+
+    @field_validator("partner_certificate_file", "ida_certificate_file")
+    @classmethod
+    def require_certificate(cls, path: Path) -> Path:
+        try:
+            x509.load_pem_x509_certificate(path.read_bytes())
+        except (OSError, ValueError) as error:
+            raise ValueError("must be a readable PEM certificate") from error
+        return path
+
+
+SETTINGS_CLASSES = (
+    ProductionSettings,
+    KannelSettings,
+    ProductionFaydaSettings,
+    SmtpSettings,
+    GorushSettings,
+)
 
 
 def load_settings() -> Settings:

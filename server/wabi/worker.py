@@ -1,5 +1,7 @@
 """The production Celery application: `celery --app wabi.worker worker`, and one `beat`."""
 
+import sys
+
 from celery.signals import setup_logging
 
 from wabi.adapters.fayda_id_checker import require_face_libraries
@@ -14,4 +16,7 @@ def replace_celery_logging(**_options: object) -> None:
 
 
 app = create_worker_app(*load_settings_and_adapters())
-require_face_libraries()
+try:
+    require_face_libraries()
+except ModuleNotFoundError as error:
+    sys.exit(str(error))
