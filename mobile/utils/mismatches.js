@@ -14,6 +14,9 @@ export const listMismatches = ({ scoreBreakdown, isLiveIn, viewerRole }, t) => {
   if (budgetGap > 0) {
     mismatches.push({ icon: 'cash-outline', label: t(`matching.mismatch.wage.${viewerRole}`) });
   }
+  if (scoreBreakdown.distance === 0) {
+    mismatches.push({ icon: 'location-outline', label: t('matching.mismatch.distance') });
+  }
   if (!isLiveInEqual) {
     const label = isLiveIn ? t('matching.mismatch.liveInOnly') : t('matching.mismatch.liveOutOnly');
     mismatches.push({ icon: 'bed-outline', label });

@@ -16,6 +16,8 @@ const HelperCard = ({ match: { helper, score, distanceKm, scoreBreakdown }, onPr
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const formatAreaName = useAreaName();
+  const { matchedServices } = scoreBreakdown;
+  const servicesMatchedFirst = [...new Set([...matchedServices, ...helper.services])];
   const mismatches = listMismatches(
     { scoreBreakdown, isLiveIn: helper.liveIn, viewerRole: 'family' },
     t,
@@ -44,12 +46,12 @@ const HelperCard = ({ match: { helper, score, distanceKm, scoreBreakdown }, onPr
       onPress={onPress}
     >
       <WrappingRow>
-        {helper.services.map((service) => (
+        {servicesMatchedFirst.map((service) => (
           <Pill
             key={service}
             service={service}
             label={t(`services.${service}`)}
-            tone={scoreBreakdown.matchedServices.includes(service) ? 'primary' : 'neutral'}
+            tone={matchedServices.includes(service) ? 'primary' : 'neutral'}
           />
         ))}
         {mismatches.map((mismatch) => (

@@ -25,7 +25,7 @@ const JobCard = ({ match: { post, family, score, distanceKm, scoreBreakdown }, o
       title={formatPostTitle(post, t)}
       details={
         <>
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" color="text" numberOfLines={1}>
             {family.displayName}
           </Text>
           <RatingSummary average={family.ratingAvg} count={family.ratingCount} />

@@ -13,7 +13,7 @@ const MatchCard = ({ picture, title, details, score, footer, onPress, children }
     <View style={styles.heading}>
       {picture}
       <View style={styles.labels}>
-        <Text variant="heading">{title}</Text>
+        <Text weight="semibold">{title}</Text>
         <WrappingRow>{details}</WrappingRow>
       </View>
       <ScoreRing score={score} />

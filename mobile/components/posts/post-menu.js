@@ -19,7 +19,7 @@ const ACTIONS_BY_STATE = {
 const ACTION_APPEARANCES = {
   pause: { icon: 'pause', destructive: false },
   reopen: { icon: 'play', destructive: false },
-  close: { icon: 'lock-closed', destructive: false },
+  close: { icon: 'lock-closed', destructive: true },
   delete: { icon: 'trash', destructive: true },
 };
 

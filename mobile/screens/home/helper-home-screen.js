@@ -25,7 +25,7 @@ const HelperHomeScreen = ({ navigation }) => {
 
   const emptyState = isFiltered ? (
     <EmptyState
-      illustration="noMatches"
+      illustration="noJobs"
       title={t('matching.noFilteredJobs.title')}
       message={t('matching.noFilteredJobs.message')}
       action={{ label: t('matching.filters.clear'), onPress: () => setFilters(NO_FILTERS) }}

@@ -31,6 +31,7 @@ describe('FamilyHomeScreen matches', () => {
     [{ missingServices: ['laundry'] }, 'Laundry: not offered'],
     [{ coveredMinutes: 2699 }, '99% of hours'],
     [{ budgetGap: 500 }, 'Above your budget'],
+    [{ distance: 0 }, 'Far away'],
     [{ isLiveInEqual: false }, 'Live-out only'],
   ])('marks the mismatch %j', async (breakdown, expectedLabel) => {
     await renderHome({ matches: [createHelperMatch(breakdown)] });

@@ -1,0 +1,70 @@
+import { expect, test } from './support/fixtures';
+import { getMatchCards, runPostAction } from './support/post-steps';
+import { createMatchingPair, openProfile } from './support/profile-steps';
+
+test('acceptance check 4: a full match at 3 km scores 98 and ranks first', async ({
+  api,
+  openApp,
+}) => {
+  const { family } = await createMatchingPair(api, { displayName: 'Full Match' });
+
+  const page = await openApp(family);
+
+  await expect(getMatchCards(page).first()).toContainText(/Full Match.*98%.*3 km/);
+});
+
+test('acceptance check 5: a live-in mismatch caps the score at 50', async ({ api, openApp }) => {
+  // No other helper offers this work at these hours, so the capped one is on the first page.
+  const services = ['other'];
+  const schedule = [{ day: 0, start: '02:00', end: '04:00' }];
+  const { family, post } = await createMatchingPair(api, {
+    displayName: 'Lives Out',
+    services,
+    availability: schedule,
+  });
+  await api.call(family, 'PUT', `/posts/${post.id}`, { ...post, services, schedule, liveIn: true });
+
+  const page = await openApp(family);
+
+  await expect(getMatchCards(page).first()).toContainText(/Lives Out.*50%.*Live-out only/);
+});
+
+test('acceptance check 11: a paused post leaves the job list until it is reopened', async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const area = { lat: 13.5, lng: 39.475 };
+  const family = await api.createFamily({ displayName: 'Pausing Family' });
+  const helper = await api.createHelper(area);
+  await api.createPost(family, area);
+  const [familyPage, helperPage] = await Promise.all([openApp(family), openApp(helper)]);
+  const job = getMatchCards(helperPage).filter({ hasText: 'Pausing Family' });
+  await expect(job).toBeVisible();
+
+  await runPostAction(familyPage, t, 'pause');
+  await helperPage.reload();
+  await expect(getMatchCards(helperPage).first()).toBeVisible();
+  await expect(job).toBeHidden();
+
+  await runPostAction(familyPage, t, 'reopen');
+  await helperPage.reload();
+  await expect(job).toBeVisible();
+});
+
+test('a restart without network shows the cached list and profile', async ({ api, openApp, t }) => {
+  const { family, helper } = await createMatchingPair(api, { bio: 'A cached bio.' });
+  const page = await openApp(family);
+  await openProfile(page, helper);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('A cached bio.'));
+
+  // The preview itself must still load, so only the API and the network status go offline.
+  await page.route(`${process.env.E2E_API_URL}/**`, (route) => route.abort());
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.reload();
+  await openProfile(page, helper);
+
+  await expect(page.getByText('A cached bio.')).toBeVisible();
+  await expect(page.getByText(t('ui.offlineBar')).last()).toBeVisible();
+  await expect(page.getByRole('button', { name: t('connections.connect.label') })).toBeDisabled();
+});
