@@ -130,3 +130,23 @@ async def test_posts_are_ranked_only_for_a_helper_profile(client, factory, role,
     response = await client.get("/posts", headers=user.headers)
 
     assert (response.status_code, response.json()["error"]) == (403, expected_code)
+
+
+async def test_new_family_rating_reorders_existing_posts(factory, sql, list_posts):
+    family = await factory.create_family()
+    older_post = await factory.create_post(family)
+    await factory.create_post(await factory.create_family(rating_avg=4))
+
+    sql.execute("UPDATE family_profiles SET rating_avg = 5 WHERE user_id = %s", [family.id])
+
+    match, _ = await list_posts(await factory.create_helper())
+    assert match["post"]["id"] == str(older_post.id)
+
+
+async def test_new_post_ranks_by_the_rating_of_its_family(factory, list_posts):
+    older_post = await factory.create_post(await factory.create_family(rating_avg=5))
+    await factory.create_post(await factory.create_family(rating_avg=4))
+
+    match, _ = await list_posts(await factory.create_helper())
+
+    assert match["post"]["id"] == str(older_post.id)

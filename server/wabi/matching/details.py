@@ -42,14 +42,14 @@ async def get_public_profile(
     if post_id and viewer.role != user.role:
         match = await _find_pair_match(session, viewer=viewer, user=user, post_id=post_id)
     shared_fields: dict[str, Any] = {
-        **dict(build_user_summary(user, profile, viewer=viewer)),
+        **vars(build_user_summary(user, profile, viewer=viewer)),
         "member_since": user.created_at,
         "distance_km": match.distance_km if match else profile_distance_km,
         "match": match,
         "connect_status": await get_connect_status(session, viewer=viewer, other_id=user.id),
     }
     if isinstance(profile, HelperProfile):
-        return PublicHelperProfile(**shared_fields, **dict(HelperDetails.model_validate(profile)))
+        return PublicHelperProfile(**shared_fields, **vars(HelperDetails.model_validate(profile)))
     open_posts = await session.scalars(
         select(JobPost)
         .join(User)
@@ -77,10 +77,10 @@ async def get_post(session: AsyncSession, *, viewer: User, post_id: UUID) -> Own
         raise NotFoundError("Post")
     post, family, profile = row
     return PublicPost(
-        **dict(PostSummary.model_validate(post)),
+        **vars(PostSummary.model_validate(post)),
         notes=post.notes,
         family=FamilySummary(
-            **dict(build_user_summary(family, profile, viewer=viewer)),
+            **vars(build_user_summary(family, profile, viewer=viewer)),
             household_size=profile.household_size,
         ),
         match=await find_match(session, post_id=post.id, helper_id=viewer.id),

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import Result, Row, any_, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer
+from sqlalchemy.orm import defer, load_only
 
 from wabi.core.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
 from wabi.matching.bounds import MAX_DISTANCE_KM
@@ -23,17 +23,19 @@ from wabi.users.guards import require_role
 from wabi.users.models import Role, User
 
 RANK_KEY_TYPE = TypeAdapter(RankKey)
+USER_SUMMARY_COLUMNS = load_only(User.role, User.verification)
 HELPER_PAGE_QUERY = (
     MATCH_QUERY.add_columns(HelperProfile.user_id.label("candidate_id"), HelperProfile, User)
     .join(User, User.id == HelperProfile.user_id)
     .where(JobPost.id == bindparam("post_id"), HelperProfile.user_id == any_(bindparam("ids")))
-    .options(defer(HelperProfile.availability), defer(HelperProfile.bio))
+    .options(USER_SUMMARY_COLUMNS, defer(HelperProfile.availability), defer(HelperProfile.bio))
 )
 POST_PAGE_QUERY = (
     MATCH_QUERY.add_columns(JobPost.id.label("candidate_id"), JobPost, FamilyProfile, User)
     .join(FamilyProfile, FamilyProfile.user_id == JobPost.family_id)
     .join(User, User.id == JobPost.family_id)
     .where(HelperProfile.user_id == bindparam("helper_id"), JobPost.id == any_(bindparam("ids")))
+    .options(USER_SUMMARY_COLUMNS, defer(JobPost.notes))
 )
 
 
@@ -47,10 +49,10 @@ async def rank_helpers(
     )
     items = [
         HelperMatch(
-            **dict(build_match(row)),
+            **vars(build_match(row)),
             helper=HelperSummary(
-                **dict(build_user_summary(row.User, row.HelperProfile, viewer=family)),
-                **dict(HelperTerms.model_validate(row.HelperProfile)),
+                **vars(build_user_summary(row.User, row.HelperProfile, viewer=family)),
+                **vars(HelperTerms.model_validate(row.HelperProfile)),
             ),
         )
         for row in _sort_rows(rows, keys)
@@ -77,7 +79,7 @@ async def rank_posts(
     )
     items = [
         PostMatch(
-            **dict(build_match(row)),
+            **vars(build_match(row)),
             post=PostSummary.model_validate(row.JobPost),
             family=build_user_summary(row.User, row.FamilyProfile, viewer=helper),
         )

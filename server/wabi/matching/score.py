@@ -62,12 +62,20 @@ BUDGET_POINTS = BUDGET_WEIGHT * func.greatest(
 DISTANCE_POINTS = DISTANCE_WEIGHT * func.greatest(0, 1 - DISTANCE_KM / ZERO_POINTS_KM)
 
 
-def _build_score(schedule_points: ColumnElement[float] | float) -> ColumnElement[int]:
+def _build_score(schedule_points: ColumnElement[float]) -> ColumnElement[int]:
     total = SERVICES_POINTS + schedule_points + BUDGET_POINTS + DISTANCE_POINTS
     cap = case((IS_LIVE_IN_EQUAL, MAX_SCORE), else_=LIVE_IN_MISMATCH_CAP)
     return cast(func.least(func.floor(total + ROUNDING_TOLERANCE), cap), Integer)
 
 
 SCORE = _build_score(SCHEDULE_POINTS)
-# Assumes full marks for the schedule, the only part that is expensive to compute.
-SCORE_UPPER_BOUND = _build_score(SCHEDULE_WEIGHT)
+
+# Counts every half hour that both schedules overlap as fully covered. That is never too little,
+# and much cheaper than intersecting the schedules.
+MAX_COVERED_MINUTES = func.least(
+    JobPost.minute_count,
+    30 * func.bit_count(JobPost.half_hour_mask.bitwise_and(HelperProfile.half_hour_mask)),
+)
+SCORE_UPPER_BOUND = _build_score(
+    SCHEDULE_WEIGHT * _build_ratio(MAX_COVERED_MINUTES, JobPost.minute_count)
+)

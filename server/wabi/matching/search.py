@@ -8,19 +8,20 @@ from typing import Annotated, Any, NamedTuple
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field
-from sqlalchemy import Select, any_, bindparam, literal_column, select, true, tuple_
+from sqlalchemy import ColumnElement, Select, any_, bindparam, literal_column, select, true, tuple_
+from sqlalchemy.dialects import postgresql
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from wabi.core.clock import get_current_time
 from wabi.matching.bounds import compute_bounds
 from wabi.matching.score import DISTANCE_KM, MAX_SCORE, MIN_LISTED_SCORE, SCORE, SCORE_UPPER_BOUND
-from wabi.posts.models import JobPost
-from wabi.profiles.models import FamilyProfile, HelperProfile, Service
+from wabi.posts.models import JobPost, PostState
+from wabi.profiles.models import HelperProfile, Service
 from wabi.safety.visibility import build_visibility_filters
 from wabi.users.models import User
 
-SCORE_THRESHOLDS = (100, 99, 97, 93, 86, 80, 70, 60, 51, MIN_LISTED_SCORE)
+SCORE_THRESHOLDS = (99, 97, 93, 86, 80, 70, 60, 51, MIN_LISTED_SCORE)
 
 
 class RankKey(NamedTuple):
@@ -32,30 +33,47 @@ class RankKey(NamedTuple):
     id: UUID
 
 
+def _inline_constants(expression: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Render the constants of `expression` as SQL literals instead of parameters.
+
+    A prepared statement needs that to match a partial index, and each parameter takes time to send.
+    """
+    dialect = postgresql.dialect()  # type: ignore[no-untyped-call]
+    sql = expression.compile(dialect=dialect, compile_kwargs={"literal_binds": True})
+    return literal_column(f"({sql})", expression.type)
+
+
 def _build_search_query(
     *,
     source_id: InstrumentedAttribute[UUID],
-    candidate: type[HelperProfile | JobPost],
-    candidate_query: Select[*tuple[Any, ...]],
+    candidate_id: InstrumentedAttribute[UUID],
+    owner_id: InstrumentedAttribute[UUID],
+    rating_avg: InstrumentedAttribute[float],
+    index_condition: ColumnElement[bool],
 ) -> Select[*tuple[Any, ...]]:
     """Build the query for one threshold: score, sort, then check visibility in rank order.
 
     `OFFSET 0` keeps PostgreSQL from merging these steps, which would check every candidate's
     visibility instead of one page's.
     """
-    source = source_id.class_
+    source, candidate = source_id.class_, candidate_id.class_
     scored = (
-        candidate_query.add_columns(SCORE.label("score"), candidate.created_at)
+        select(
+            _inline_constants(SCORE).label("score"),
+            _inline_constants(DISTANCE_KM).label("distance_km"),
+            rating_avg.label("rating_avg"),
+            candidate.created_at,
+            candidate_id.label("id"),
+            owner_id.label("owner_id"),
+        )
         .where(
+            _inline_constants(index_condition),
             candidate.live_in == any_(bindparam("live_in_values")),
             candidate.service_mask == any_(bindparam("service_masks")),
             candidate.lat.between(bindparam("min_lat"), bindparam("max_lat")),
             candidate.lng.between(bindparam("min_lng"), bindparam("max_lng")),
-            bindparam("max_km") >= DISTANCE_KM,
-            bindparam("min_score") <= SCORE_UPPER_BOUND,
-            bindparam("min_score") <= SCORE,
+            _inline_constants(SCORE_UPPER_BOUND) >= bindparam("min_score"),
         )
-        .correlate(source)
         .offset(0)
         .lateral("scored")
     )
@@ -64,7 +82,12 @@ def _build_search_query(
     ranked = (
         select(scored)
         .join_from(source, scored, true())
-        .where(source_id == bindparam("source_id"), tuple_(*rank_columns) < tuple_(*after_key))
+        .where(
+            source_id == bindparam("source_id"),
+            scored.c.score >= bindparam("min_score"),
+            scored.c.distance_km <= bindparam("max_km"),
+            tuple_(*rank_columns) < tuple_(*after_key),
+        )
         .order_by(*(column.desc() for column in rank_columns))
         .offset(0)
         .subquery("ranked")
@@ -84,22 +107,17 @@ def _build_search_query(
 # Built once, because building and hashing a query takes longer than running it.
 HELPER_SEARCH_QUERY = _build_search_query(
     source_id=JobPost.id,
-    candidate=HelperProfile,
-    candidate_query=select(
-        HelperProfile.user_id.label("id"),
-        HelperProfile.user_id.label("owner_id"),
-        HelperProfile.rating_avg,
-    ).where(HelperProfile.is_available),
+    candidate_id=HelperProfile.user_id,
+    owner_id=HelperProfile.user_id,
+    rating_avg=HelperProfile.rating_avg,
+    index_condition=HelperProfile.is_available == true(),
 )
 POST_SEARCH_QUERY = _build_search_query(
     source_id=HelperProfile.user_id,
-    candidate=JobPost,
-    candidate_query=select(
-        JobPost.id, JobPost.family_id.label("owner_id"), FamilyProfile.rating_avg
-    )
-    .join_from(JobPost, FamilyProfile, FamilyProfile.user_id == JobPost.family_id)
-    # A prepared statement can use the partial index only if the state is a literal.
-    .where(JobPost.state == literal_column("'open'")),
+    candidate_id=JobPost.id,
+    owner_id=JobPost.family_id,
+    rating_avg=JobPost.family_rating_avg,
+    index_condition=JobPost.state == PostState.OPEN,
 )
 
 

@@ -12,6 +12,7 @@ from wabi.profiles.models import (
     ServiceArray,
     ServiceMask,
     build_area_constraints,
+    build_half_hour_mask_column,
     build_search_index,
     build_services_constraint,
     build_week_minutes_column,
@@ -40,12 +41,14 @@ class JobPost(AreaColumns, Model):
             "ix_job_posts_search",
             condition="state = 'open'",
             included_columns=[
+                "family_rating_avg",
                 "created_at",
                 "id",
                 "family_id",
                 "budget_min",
                 "budget_max",
                 "minute_count",
+                "half_hour_mask",
                 "week_minutes",
             ],
         ),
@@ -62,8 +65,12 @@ class JobPost(AreaColumns, Model):
     notes: Mapped[str] = mapped_column(server_default="")
     state: Mapped[PostState] = mapped_column(server_default=PostState.OPEN.value)
     created_at: Mapped[CreationTime]
+
+    # Triggers copy this from the family's profile, so that ranking sorts posts without a join.
+    family_rating_avg: Mapped[float] = mapped_column(server_default="0")
     service_mask: Mapped[ServiceMask]
     week_minutes: Mapped[list[Range[int]]] = build_week_minutes_column("schedule")
+    half_hour_mask: Mapped[str] = build_half_hour_mask_column("schedule")
     minute_count: Mapped[int] = mapped_column(
         Computed("count_week_minutes(schedule)", persisted=True)
     )

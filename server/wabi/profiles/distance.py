@@ -21,8 +21,8 @@ def build_distance_km(
 
 def _apply_haversine(origin: Any, destination: Any, *, functions: Any) -> Any:
     """`functions` is `math` for two records, and SQLAlchemy's `func` for two tables."""
-    sin, cos, radians, power = functions.sin, functions.cos, functions.radians, functions.pow
-    lat_term = power(sin(radians(destination.lat - origin.lat) * 0.5), 2.0)
-    lng_term = power(sin(radians(destination.lng - origin.lng) * 0.5), 2.0)
+    cos, radians = functions.cos, functions.radians
+    lat_term = 0.5 * (1 - cos(radians(destination.lat - origin.lat)))
+    lng_term = 0.5 * (1 - cos(radians(destination.lng - origin.lng)))
     haversine = lat_term + cos(radians(origin.lat)) * cos(radians(destination.lat)) * lng_term
     return 2 * EARTH_RADIUS_KM * functions.asin(functions.sqrt(haversine))

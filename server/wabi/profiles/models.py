@@ -2,7 +2,7 @@ from enum import StrEnum, auto
 from typing import Annotated, Any
 
 from sqlalchemy import CheckConstraint, Computed, Index, text, true
-from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, Range
+from sqlalchemy.dialects.postgresql import ARRAY, BIT, INT4MULTIRANGE, JSONB, Range
 from sqlalchemy.orm import Mapped, MappedColumn, mapped_column
 
 from wabi.core.models import CreationTime, Model, UserId, build_enum_type
@@ -31,6 +31,12 @@ def build_week_minutes_column(schedule_column_name: str) -> MappedColumn[list[Ra
     """Derive from a schedule its disjoint ranges of minutes since Sunday 00:00."""
     expression = f"compute_week_minutes({schedule_column_name})"
     return mapped_column(INT4MULTIRANGE, Computed(expression, persisted=True), deferred=True)
+
+
+def build_half_hour_mask_column(schedule_column_name: str) -> MappedColumn[str]:
+    """Derive from a schedule one bit for each half hour of the week that it overlaps."""
+    expression = f"compute_half_hour_mask({schedule_column_name})"
+    return mapped_column(BIT(7 * 48), Computed(expression, persisted=True), deferred=True)
 
 
 def build_search_index(name: str, *, condition: str, included_columns: list[str]) -> Index:
@@ -94,6 +100,7 @@ class HelperProfile(ProfileColumns, Model):
                 "user_id",
                 "wage_min",
                 "wage_max",
+                "half_hour_mask",
                 "week_minutes",
             ],
         ),
@@ -109,6 +116,7 @@ class HelperProfile(ProfileColumns, Model):
     is_available: Mapped[bool] = mapped_column(server_default=true())
     service_mask: Mapped[ServiceMask]
     week_minutes: Mapped[list[Range[int]]] = build_week_minutes_column("availability")
+    half_hour_mask: Mapped[str] = build_half_hour_mask_column("availability")
 
 
 class FamilyProfile(ProfileColumns, Model):

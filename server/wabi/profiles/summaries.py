@@ -63,12 +63,12 @@ def build_user_summary(user: User, profile: Profile | None, *, viewer: User) -> 
         is_verified=user.is_verified,
         rating_avg=profile.rating_avg,
         rating_count=profile.rating_count,
-        **dict(photo_urls),
+        **vars(photo_urls),
     )
 
 
 def build_own_profile(profile: Profile) -> OwnHelperProfile | OwnFamilyProfile:
-    photo_urls = dict(build_photo_urls(profile))
+    photo_urls = vars(build_photo_urls(profile))
     if isinstance(profile, HelperProfile):
         return OwnHelperProfile.model_validate(profile).model_copy(update=photo_urls)
     return OwnFamilyProfile.model_validate(profile).model_copy(update=photo_urls)

@@ -33,6 +33,33 @@ CREATE FUNCTION count_week_minutes(schedule jsonb) RETURNS int IMMUTABLE RETURN 
     SELECT sum(upper(minutes) - lower(minutes))
     FROM unnest(compute_week_minutes(schedule)) AS minutes
 );
+
+CREATE FUNCTION compute_half_hour_mask(schedule jsonb) RETURNS bit(336) IMMUTABLE RETURN (
+    SELECT bit_or((all_bits >> (lower(minutes) / 30)) # (all_bits >> ((upper(minutes) + 29) / 30)))
+    FROM unnest(compute_week_minutes(schedule)) AS minutes, CAST(-1 AS bit(336)) AS all_bits
+);
+"""
+
+# Both a new post and a new rating lock the family's `users` row, so neither misses the other.
+COPY_FAMILY_RATING = """
+CREATE FUNCTION initialize_post_rating() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    SELECT coalesce(max(rating_avg), 0) INTO NEW.family_rating_avg
+    FROM family_profiles WHERE user_id = NEW.family_id;
+    RETURN NEW;
+END $$;
+
+CREATE TRIGGER initialize_post_rating BEFORE INSERT ON job_posts
+    FOR EACH ROW EXECUTE FUNCTION initialize_post_rating();
+
+CREATE FUNCTION update_post_ratings() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE job_posts SET family_rating_avg = NEW.rating_avg WHERE family_id = NEW.user_id;
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_post_ratings AFTER INSERT OR UPDATE OF rating_avg ON family_profiles
+    FOR EACH ROW EXECUTE FUNCTION update_post_ratings();
 """
 
 
@@ -60,6 +87,12 @@ def upgrade() -> None:
             "week_minutes",
             postgresql.INT4MULTIRANGE(),
             sa.Computed("compute_week_minutes(availability)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "half_hour_mask",
+            postgresql.BIT(336),
+            sa.Computed("compute_half_hour_mask(availability)", persisted=True),
             nullable=False,
         ),
         sa.Column("photo_path", sa.Text(), nullable=True),
@@ -115,6 +148,7 @@ def upgrade() -> None:
             "user_id",
             "wage_min",
             "wage_max",
+            "half_hour_mask",
             "week_minutes",
         ],
         postgresql_where=sa.text("is_available"),
@@ -178,6 +212,13 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column(
+            "half_hour_mask",
+            postgresql.BIT(336),
+            sa.Computed("compute_half_hour_mask(schedule)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("family_rating_avg", sa.Double(), server_default="0", nullable=False),
+        sa.Column(
             "minute_count",
             sa.Integer(),
             sa.Computed("count_week_minutes(schedule)", persisted=True),
@@ -227,13 +268,16 @@ def upgrade() -> None:
         "job_posts",
         ["live_in", "service_mask", "lat", "lng"],
         postgresql_include=[
+            "family_rating_avg",
             "created_at",
             "id",
             "family_id",
             "budget_min",
             "budget_max",
             "minute_count",
+            "half_hour_mask",
             "week_minutes",
         ],
         postgresql_where=sa.text("state = 'open'"),
     )
+    op.execute(COPY_FAMILY_RATING)
