@@ -129,3 +129,16 @@ async def test_a_failed_sms_allows_an_immediate_retry(client, sms_sender):
     response = await post_code_request(client)
 
     assert response.status_code == 200
+
+
+async def test_holds_no_database_connection_while_sending(client, resources, sms_sender):
+    connection_counts = []
+    sms_sender.send_sms = AsyncMock(
+        side_effect=lambda **_: connection_counts.append(
+            resources.database.engine.pool.checkedout()
+        )
+    )
+
+    await post_code_request(client)
+
+    assert connection_counts == [0]

@@ -15,7 +15,7 @@ from wabi.core.clock import get_current_time
 from wabi.core.error_codes import ErrorCode
 from wabi.core.errors import FailedAttemptError, UnavailableError
 from wabi.core.hashing import compute_keyed_hash
-from wabi.core.rate_limits import RateLimit, record_limited_event
+from wabi.core.rate_limits import RateLimit, delete_latest_event, record_limited_event
 from wabi.core.settings import Settings
 from wabi.resources import Resources
 from wabi.users.models import Language
@@ -47,14 +47,27 @@ async def send_code(resources: Resources, *, request: CodeRequest, ip_address: s
     key = resources.settings.token_key
     phone_hash = compute_keyed_hash(key, request.phone)
     code = f"{secrets.randbelow(1_000_000):06d}"
+    phone_key = f"sign-in-phone:{phone_hash}"
+    ip_address_key = f"sign-in-address:{compute_keyed_hash(key, ip_address)}"
 
-    # A transaction of its own, so that a slow SMS does not lock out everyone at this address.
     async with resources.database.open_transaction() as session:
-        ip_address_key = f"sign-in-address:{compute_keyed_hash(key, ip_address)}"
+        await record_limited_event(session, key=phone_key, limits=PHONE_LIMITS)
         await record_limited_event(session, key=ip_address_key, limits=IP_ADDRESS_LIMITS)
 
+    # Outside any transaction, so that a slow gateway holds no lock and no pooled connection.
+    try:
+        await resources.adapters.sms_sender.send_sms(
+            phone=request.phone,
+            text=SMS_TEMPLATES[request.language].format(code=code),
+            validity=CODE_LIFETIME,
+        )
+    except SmsDeliveryError as error:
+        logger.error("Sending a sign-in code failed: %s", error)
+        async with resources.database.open_transaction() as session:
+            await delete_latest_event(session, key=phone_key)
+        raise UnavailableError(ErrorCode.SMS_UNAVAILABLE, "The SMS gateway failed") from error
+
     async with resources.database.open_transaction() as session:
-        await record_limited_event(session, key=f"sign-in-phone:{phone_hash}", limits=PHONE_LIMITS)
         await session.execute(delete(SignInCode).where(SignInCode.phone_hash == phone_hash))
         session.add(
             SignInCode(
@@ -64,7 +77,6 @@ async def send_code(resources: Resources, *, request: CodeRequest, ip_address: s
                 expires_at=get_current_time() + CODE_LIFETIME,
             )
         )
-        await _send_code_sms(resources, request=request, code=code)
     return CodeResponse(resend_at=get_current_time() + RESEND_INTERVAL)
 
 
@@ -85,16 +97,3 @@ async def check_code(
         sign_in_code.failed_attempt_count += 1
         raise FailedAttemptError(ErrorCode.WRONG_CODE, "code is wrong")
     return sign_in_code
-
-
-async def _send_code_sms(resources: Resources, *, request: CodeRequest, code: str) -> None:
-    text = SMS_TEMPLATES[request.language].format(code=code)
-    try:
-        await resources.adapters.sms_sender.send_sms(
-            phone=request.phone, text=text, validity=CODE_LIFETIME
-        )
-    except SmsDeliveryError as error:
-        logger.error("Sending a sign-in code failed: %s", error)
-        raise UnavailableError(
-            ErrorCode.SMS_UNAVAILABLE, "The SMS gateway is unavailable"
-        ) from error
