@@ -5,13 +5,16 @@ const BIRTH_YEAR = '1990';
 
 /** Returns the actions of a user on the verification screens of `page`. */
 export const createVerificationSteps = (page, t) => {
-  const pressButton = (key) => page.getByRole('button', { name: t(key), exact: true }).click();
+  /** `inspectScreen` is awaited once the button is visible, before it is pressed. */
+  const pressButton = async (key, inspectScreen) => {
+    const button = page.getByRole('button', { name: t(key), exact: true });
+    await button.waitFor();
+    await inspectScreen?.();
+    await button.click();
+  };
 
   const expectHeading = (key, options) =>
     expect(page.getByRole('heading', { name: t(key), exact: true })).toBeVisible(options);
-
-  const openFromBanner = (state) =>
-    page.getByRole('button', { name: t(`verification.banner.${state}.title`) }).click();
 
   const giveConsent = async () => {
     await pressButton('verification.introduction.start');
@@ -34,32 +37,25 @@ export const createVerificationSteps = (page, t) => {
     await selectDatePart('year', BIRTH_YEAR);
   };
 
-  const takeSelfie = async () => {
-    await pressButton('verification.selfie.start');
+  const takeSelfie = async (inspectScreen) => {
+    await pressButton('verification.selfie.start', inspectScreen);
     await expectHeading('verification.selfie.preview.title', { timeout: SELFIE_TIMEOUT_MS });
   };
 
-  /** Goes from step 1 to the summary, and awaits `onScreen` on each screen of the way. */
-  const completeSteps = async (idNumber, onScreen = () => {}) => {
-    const leaveScreenBy = async (key) => {
-      await expect(page.getByRole('button', { name: t(key), exact: true })).toBeVisible();
-      await onScreen();
-      await pressButton(key);
-    };
+  /** Goes from step 1 to the summary. */
+  const completeSteps = async (idNumber, inspectScreen) => {
     await fillIdentity(idNumber);
-    await leaveScreenBy('common.continue');
-    await leaveScreenBy('verification.card.takePhoto');
-    await leaveScreenBy('verification.preview.accept');
-    await leaveScreenBy('verification.selfie.guide.action');
-    await leaveScreenBy('verification.selfie.start');
-    await expectHeading('verification.selfie.preview.title', { timeout: SELFIE_TIMEOUT_MS });
-    await leaveScreenBy('verification.preview.accept');
+    await pressButton('common.continue', inspectScreen);
+    await pressButton('verification.card.takePhoto', inspectScreen);
+    await pressButton('verification.preview.accept', inspectScreen);
+    await pressButton('verification.selfie.guide.action', inspectScreen);
+    await takeSelfie(inspectScreen);
+    await pressButton('verification.preview.accept', inspectScreen);
   };
 
   return {
     pressButton,
     expectHeading,
-    openFromBanner,
     giveConsent,
     selectDatePart,
     fillIdNumber,

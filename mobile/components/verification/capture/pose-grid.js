@@ -8,7 +8,7 @@ import { useIsShortWindow } from '../../../hooks/use-is-short-window';
 import { useTheme } from '../../../hooks/use-theme';
 import Text from '../../ui/text';
 
-/** Lays out `renderPicture(poseName, index)` for each pose, with its symbol and caption. */
+/** Lays out `renderPicture(poseName, index)` for each pose, with its number, symbol and caption. */
 const PoseGrid = ({ renderPicture }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -20,12 +20,17 @@ const PoseGrid = ({ renderPicture }) => {
         <View key={name} style={styles.cell}>
           <View style={[styles.picture, { backgroundColor: colors.primaryBorder, height }]}>
             {renderPicture(name, index)}
+            <View style={[styles.number, { backgroundColor: colors.surface }]}>
+              <Text variant="label" allowFontScaling={false}>
+                {index + 1}
+              </Text>
+            </View>
             <View style={[styles.symbol, { backgroundColor: colors.primary }]}>
               <PoseSymbol poseName={name} size={22} color="onPrimary" />
             </View>
           </View>
           <Text variant="label" align="center">
-            {`${index + 1}. ${t(`verification.selfie.prompts.${name}.title`)}`}
+            {t(`verification.selfie.prompts.${name}.title`)}
           </Text>
         </View>
       ))}
@@ -37,6 +42,16 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   cell: { flexBasis: '40%', flexGrow: 1, gap: SPACING.xs },
   picture: { borderRadius: RADII.lg, overflow: 'hidden' },
+  number: {
+    alignItems: 'center',
+    borderRadius: RADII.full,
+    height: 24,
+    justifyContent: 'center',
+    left: SPACING.sm,
+    position: 'absolute',
+    top: SPACING.sm,
+    width: 24,
+  },
   symbol: {
     borderRadius: RADII.full,
     bottom: SPACING.sm,

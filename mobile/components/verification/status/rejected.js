@@ -4,6 +4,7 @@ import LeaveButton from './leave-button';
 import RejectionAdvice from './rejection-advice';
 import StatusScreen from './status-screen';
 import { REJECTIONS } from '../../../constants/verification';
+import { useIsShortWindow } from '../../../hooks/use-is-short-window';
 import { getRejectionReason } from '../../../utils/verification-status';
 import Button from '../../ui/button';
 import EmptyState from '../../ui/empty-state';
@@ -12,6 +13,8 @@ import OutageNotice from '../outage-notice';
 
 const Rejected = ({ status, onStartAttempt }) => {
   const { t } = useTranslation();
+  // The advice needs the room, and the header's close button has the same effect.
+  const isShortWindow = useIsShortWindow();
   const reason = getRejectionReason(status);
 
   return (
@@ -22,7 +25,7 @@ const Rejected = ({ status, onStartAttempt }) => {
             {t('verification.remainingAttempts', { count: status.remainingAttempts })}
           </Text>
           <Button icon="refresh" label={t('common.tryAgain')} onPress={onStartAttempt} />
-          <LeaveButton />
+          {!isShortWindow && <LeaveButton />}
         </>
       }
     >
