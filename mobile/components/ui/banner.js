@@ -46,7 +46,7 @@ const Banner = ({
       <View style={title && [styles.iconTile, { backgroundColor: borderColor }]}>
         <Icon name={icon} size={title ? 22 : 19} color={foreground} />
       </View>
-      <View style={styles.labels} {...(tone === 'danger' && ALERT_PROPS)}>
+      <View style={styles.labels} {...(tone === 'danger' && !isPressable && ALERT_PROPS)}>
         {title && <Text weight="semibold">{title}</Text>}
         {message && (
           <Text variant="secondary" color={title ? 'textSecondary' : foreground}>
