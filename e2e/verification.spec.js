@@ -93,6 +93,7 @@ test('acceptance check 2: a pass shows the badge and enables Connect without a r
 }) => {
   const { helper } = await createMatchingPair(api, { isVerified: false });
   await api.submitVerification(helper, createIdNumber('0003'));
+  await expect.poll(() => fetchStatus(api, helper)).toMatchObject({ isAwaitingModerator: true });
   const page = await openApp(helper);
   const steps = createVerificationSteps(page, t);
   await expect(page.getByText(t('verification.banner.pending.title'))).toBeVisible();

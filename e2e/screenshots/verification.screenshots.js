@@ -1,5 +1,6 @@
 import { REJECTIONS } from '../../mobile/constants/verification';
 import { createIdNumber } from '../support/api';
+import { getMatchCards } from '../support/post-steps';
 import { expect, test } from '../support/screenshot-fixtures';
 import { createVerificationSteps } from '../support/verification-steps';
 
@@ -18,15 +19,19 @@ const openVerification = async ({ api, openApp, t }, query) => {
   return { page, steps };
 };
 
+/** Makes the app refetch the status. */
+const reconnectPage = async (page) => {
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+};
+
 /** The fake checker reaches only some states, so `fields` overrides the status that it serves. */
 const overrideStatus = async (page, fields) => {
   await page.route(STATUS_URL, async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
   });
-  // A reconnect refetches the status.
-  await page.context().setOffline(true);
-  await page.context().setOffline(false);
+  await reconnectPage(page);
 };
 
 test('introduction', async ({ api, openApp, capture, t }) => {
@@ -43,6 +48,20 @@ test('introduction', async ({ api, openApp, capture, t }) => {
   await overrideStatus(page, { isIssuerAvailable: false });
   await expect(page.getByText(t('verification.outage.issuer'))).toBeVisible();
   await capture(page, '1-introduction-issuer-unavailable');
+});
+
+test('banner', async ({ api, openApp, capture, t }) => {
+  const helper = await api.createHelper({ isVerified: false });
+  const page = await openApp(helper);
+  await expect(getMatchCards(page).first()).toBeVisible();
+  const suffixesByState = { none: null, rejected: '0001', issuerCode: '0004', pending: '0003' };
+
+  for (const [state, suffix] of Object.entries(suffixesByState)) {
+    if (suffix) await api.submitVerification(helper, createIdNumber(suffix));
+    await reconnectPage(page);
+    await expect(page.getByText(t(`verification.banner.${state}.title`))).toBeVisible();
+    await capture(page, `9-status-banner-${state}`);
+  }
 });
 
 test('identity', async ({ api, openApp, capture, t }) => {

@@ -16,15 +16,16 @@ export const useSelfieSequence = (onCaptured) => {
 
   const runSequence = async ({ wait, takeStill }) => {
     for (const [poseIndex, pose] of SELFIE_POSES.entries()) {
-      for (let seconds = pose.countdownSeconds; seconds > 0; seconds -= 1) {
-        setCountdown({ poseIndex, remainingSeconds: seconds });
-        await wait(SECOND_MS);
-      }
-      setCountdown({ poseIndex, remainingSeconds: 0 });
       try {
+        for (let seconds = pose.countdownSeconds; seconds > 0; seconds -= 1) {
+          setCountdown({ poseIndex, remainingSeconds: seconds });
+          await wait(SECOND_MS);
+        }
+        setCountdown({ poseIndex, remainingSeconds: 0 });
         await takeStill({ view: VIEW_SIZE, frame: VIEW_SIZE });
       } finally {
-        // Closed eyes cannot see a failure either. iOS mutes expo-haptics while the camera is on.
+        // Also after a failure, which a user with closed eyes would miss.
+        // expo-haptics is no substitute: iOS mutes it while the camera is on.
         if (pose.endsWithVibration) Vibration.vibrate(VIBRATION_MS);
       }
     }

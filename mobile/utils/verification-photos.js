@@ -7,14 +7,21 @@ const COMPRESSION_LEVELS = [
   { scale: 0.5, quality: 0.35 },
 ];
 
+// The screen stays upright, but the camera rotates its photo by the phone's tilt, which is
+// arbitrary above a table. The server finds the card at any rotation.
+const orientSize = ({ width, height }, photo) =>
+  photo.width > photo.height ? { width: height, height: width } : { width, height };
+
 /**
  * Returns the pixels of `photo` that appear inside `frame`. The photo is scaled to cover `view`,
  * and the frame is centred in it. Each argument is a `{width, height}`.
  */
 export const computeFrameCrop = ({ photo, view, frame }) => {
-  const pixelsPerPoint = Math.min(photo.width / view.width, photo.height / view.height);
-  const width = Math.min(photo.width, Math.round(frame.width * pixelsPerPoint));
-  const height = Math.min(photo.height, Math.round(frame.height * pixelsPerPoint));
+  const viewSize = orientSize(view, photo);
+  const frameSize = orientSize(frame, photo);
+  const pixelsPerPoint = Math.min(photo.width / viewSize.width, photo.height / viewSize.height);
+  const width = Math.min(photo.width, Math.round(frameSize.width * pixelsPerPoint));
+  const height = Math.min(photo.height, Math.round(frameSize.height * pixelsPerPoint));
   return {
     originX: Math.floor((photo.width - width) / 2),
     originY: Math.floor((photo.height - height) / 2),

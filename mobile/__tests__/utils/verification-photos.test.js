@@ -28,6 +28,16 @@ describe('computeFrameCrop', () => {
     expect(computeFrameCrop({ photo: PHOTO, view, frame })).toEqual(expectedCrop);
   });
 
+  it('rotates the frame for a photo that the camera turned sideways', () => {
+    const crop = computeFrameCrop({
+      photo: { width: 4000, height: 3000 },
+      view: { width: 300, height: 400 },
+      frame: { width: 200, height: 100 },
+    });
+
+    expect(crop).toEqual({ originX: 1500, originY: 500, width: 1000, height: 2000 });
+  });
+
   it('stays inside the photo when the frame overflows the view', () => {
     const crop = computeFrameCrop({
       photo: PHOTO,

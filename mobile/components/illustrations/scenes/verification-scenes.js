@@ -1,7 +1,7 @@
 import { Ellipse, G, Rect } from 'react-native-svg';
 
 import { PALETTE } from '../palette';
-import { CoffeePot, Cup } from '../parts/household';
+import { CoffeePot, Cup, Magnifier } from '../parts/household';
 import { CardBack, CardFront, Shield } from '../parts/identity';
 import { Bubble, Camera, Phone } from '../parts/messaging';
 import { Person, Woman } from '../parts/people';
@@ -37,9 +37,10 @@ const VerificationSlow = () => (
 
 const VerificationReview = () => (
   <Scene tone="warning">
-    <Person x={34} y={-24} />
-    <CardFront x={-18} y={22} scale={0.38} rotation={-6} />
-    <Badge symbol="clock" x={54} y={46} />
+    <CardFront x={-18} y={14} scale={0.38} rotation={-6} />
+    <Magnifier x={34} y={-16}>
+      <Woman y={-10} scale={0.6} />
+    </Magnifier>
   </Scene>
 );
 

@@ -40,7 +40,7 @@ const SelfieStep = ({ photos, onPhotosChange, onContinue, onBack }) => {
     >
       <PoseGrid
         renderPicture={(_, index) => (
-          <CapturedPhoto photo={photos[index]} style={StyleSheet.absoluteFill} />
+          <CapturedPhoto photo={photos[index]} contentFit="cover" style={StyleSheet.absoluteFill} />
         )}
       />
     </PhotoPreview>

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   photoButton: { gap: SPACING.sm, paddingBottom: SPACING.lg, paddingTop: SPACING.md },
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
   label: { flex: 1 },
-  photo: { borderRadius: RADII.md, flex: 1, maxWidth: 240 },
+  photo: { borderRadius: RADII.md, flex: 1 },
 });
 
 export default SubmissionSummary;
