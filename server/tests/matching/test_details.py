@@ -9,11 +9,6 @@ MATCH_FIELD_NAMES = ("score", "distanceKm", "scoreBreakdown")
 
 
 @pytest.fixture
-async def family(factory):
-    return await factory.create_family()
-
-
-@pytest.fixture
 async def helper(factory):
     return await factory.create_helper(services=["cooking"], lat=9.045)
 

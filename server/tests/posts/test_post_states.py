@@ -5,11 +5,6 @@ from wabi.core.pagination import PAGE_SIZE
 REMOVALS = [pytest.param("POST", "/close", id="close"), pytest.param("DELETE", "", id="delete")]
 
 
-@pytest.fixture
-async def family(factory):
-    return await factory.create_family()
-
-
 async def test_acceptance_check_11_pause_unlists_a_post_and_reopen_restores_it(
     client, factory, family
 ):

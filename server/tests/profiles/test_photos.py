@@ -12,11 +12,6 @@ from wabi.profiles.photos import THUMBNAIL_SIDE
 
 
 @pytest.fixture
-async def helper(factory):
-    return await factory.create_helper()
-
-
-@pytest.fixture
 async def photo_url(client, helper):
     return (await upload_photo(client, helper)).json()["profile"]["photoUrl"]
 
