@@ -7,7 +7,7 @@ import {
   findListedConnection,
   getConnectionListQueryKey,
   getConnectionQueryKey,
-  loadConnection,
+  getConnectionQueryOptions,
   refreshDependentQueries,
 } from '../services/connection-cache';
 import {
@@ -27,8 +27,7 @@ export const useConnections = (view) =>
 
 export const useConnection = (connectionId) =>
   useQuery({
-    queryKey: getConnectionQueryKey(connectionId),
-    queryFn: () => loadConnection(connectionId),
+    ...getConnectionQueryOptions(connectionId),
     placeholderData: () => findListedConnection(connectionId),
   });
 

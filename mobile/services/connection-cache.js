@@ -3,7 +3,7 @@ import { queryClient } from './query-client';
 import { refreshQueries } from './refresh-queries';
 import { getRevision } from '../utils/connection';
 
-export const CONNECTION_DETAILS_QUERY_KEY = ['connections', 'detail'];
+const CONNECTION_DETAILS_QUERY_KEY = ['connections', 'detail'];
 const CONNECTION_LISTS_QUERY_KEY = ['connections', 'list'];
 const BADGE_COUNTS_QUERY_KEY = ['badge-counts'];
 
@@ -44,9 +44,23 @@ export const refreshDependentQueries = () => Promise.all(DEPENDENT_QUERY_KEYS.ma
 export const refreshUnreadCounts = () =>
   Promise.all([getConnectionListQueryKey('active'), BADGE_COUNTS_QUERY_KEY].map(refreshQueries));
 
-export const loadConnection = async (connectionId) => {
+const loadConnection = async (connectionId) => {
   const connection = await fetchConnection(connectionId);
   return isStale(connection) ? getCachedConnection(connectionId) : connection;
+};
+
+export const getConnectionQueryOptions = (connectionId) => ({
+  queryKey: getConnectionQueryKey(connectionId),
+  queryFn: () => loadConnection(connectionId),
+});
+
+/** Also reloads off-screen connections that hold a number, which would show when they open. */
+export const refreshConnections = async () => {
+  await refreshQueries(CONNECTION_DETAILS_QUERY_KEY);
+  const entries = queryClient.getQueriesData({ queryKey: CONNECTION_DETAILS_QUERY_KEY });
+  for (const [, connection] of entries) {
+    if (connection?.otherPhone) queryClient.prefetchQuery(getConnectionQueryOptions(connection.id));
+  }
 };
 
 /** Frames arrive in order, so a frame also replaces a cached copy of the same revision. */

@@ -1,7 +1,7 @@
 import {
   applyConnectionUpdate,
   applyPhoneReveal,
-  CONNECTION_DETAILS_QUERY_KEY,
+  refreshConnections,
   refreshDependentQueries,
   refreshUnreadCounts,
 } from './connection-cache';
@@ -16,7 +16,7 @@ const refreshOwnUser = () => {
 
 /** The server does not repeat the frames that were due while no socket was open. */
 const refreshLiveQueries = () => {
-  refreshQueries(CONNECTION_DETAILS_QUERY_KEY);
+  refreshConnections();
   refreshQueries(MESSAGES_QUERY_KEY);
   refreshDependentQueries();
   refreshOwnUser();

@@ -29,7 +29,7 @@ export const buildChatRows = ({ history, outboxMessages, userId }) => {
       message,
       isOwn: message.senderId === userId,
       isFirstOfDay: !previousMessage || getMessageDate(previousMessage) < getMessageDate(message),
-      isFirstOfSender: previousMessage?.senderId !== message.senderId,
+      isLastOfSender: messages[index + 1]?.senderId !== message.senderId,
     };
   });
 };

@@ -10,6 +10,8 @@ export const getRevision = ({ state, hasSharedPhone, otherHasSharedPhone }) => {
   return Infinity;
 };
 
+export const wasAccepted = ({ state }) => state === 'active' || state === 'ended';
+
 export const isReviewAllowed = ({ reviewOpensAt }) =>
   reviewOpensAt !== null && Date.parse(reviewOpensAt) <= Date.now();
 
@@ -18,12 +20,13 @@ export const countRemainingDays = ({ expiresAt }) =>
   Math.max(1, Math.round((Date.parse(expiresAt) - Date.now()) / DAY_MS));
 
 /** Returns the state of the phone sharing panel, or null when the chat has no such panel. */
-export const getPhoneSharingState = (connection) => {
+export const getPhoneSharingState = (connection, isOnline) => {
   const { isChatOpen, hasSharedPhone, otherHasSharedPhone, otherPhone } = connection;
   const haveBothShared = hasSharedPhone && otherHasSharedPhone;
 
   if (!isChatOpen) return haveBothShared ? 'hiddenAgain' : null;
-  if (haveBothShared) return otherPhone ? 'revealed' : 'notLoaded';
+  if (haveBothShared && otherPhone) return 'revealed';
+  if (haveBothShared) return isOnline ? 'loading' : 'offline';
   if (hasSharedPhone) return 'sharedByMe';
   return otherHasSharedPhone ? 'sharedByOther' : 'unshared';
 };

@@ -9,8 +9,8 @@ import {
 import { queryClient } from '../../services/query-client';
 import { serializeCache } from '../../utils/cache-serializer';
 import { CONNECTION_ID, createMessage, createMessages } from '../support/chat-factories';
-import { deferResponse, MESSAGES_URL, mockMessages } from '../support/render-chat';
 import { mockApi } from '../support/mock-api';
+import { deferResponse, MESSAGES_URL, mockMessages } from '../support/render-chat';
 
 const cacheHistory = (history) =>
   queryClient.setQueryData(getMessagesQueryKey(CONNECTION_ID), history);

@@ -70,10 +70,15 @@ export const renderWithChatSession = async (Screen, { isOnline = true, ...option
   return result;
 };
 
-export const renderChat = ({ connection = createConnection(), messages = [], ...options } = {}) => {
+export const renderChat = ({
+  Screen = ChatScreen,
+  connection = createConnection(),
+  messages = [],
+  ...options
+} = {}) => {
   mockConnection(connection);
   mockMessages(messages);
-  return renderWithChatSession(ChatScreen, { params: { connectionId: CONNECTION_ID }, ...options });
+  return renderWithChatSession(Screen, { params: { connectionId: CONNECTION_ID }, ...options });
 };
 
 export const getButton = (name) => screen.getByRole('button', { name });

@@ -49,16 +49,19 @@ const Composer = ({ connectionId, name }) => {
         </View>
       )}
       <View style={styles.row}>
-        <TextInput
-          multiline
-          aria-label={placeholder}
-          value={draft}
-          onChangeText={changeDraft}
-          placeholder={placeholder}
-          placeholderTextColor={colors.textTertiary}
-          cursorColor={colors.primary}
-          style={[styles.input, { backgroundColor: colors.fill, color: colors.text, fontFamily }]}
-        />
+        <View style={[styles.field, { backgroundColor: colors.fill }]}>
+          <TextInput
+            multiline
+            hitSlop={SPACING.sm}
+            aria-label={placeholder}
+            value={draft}
+            onChangeText={changeDraft}
+            placeholder={placeholder}
+            placeholderTextColor={colors.textTertiary}
+            cursorColor={colors.primary}
+            style={[styles.input, { color: colors.text, fontFamily }]}
+          />
+        </View>
         <IconButton
           icon="send"
           variant="primary"
@@ -84,18 +87,15 @@ const Composer = ({ connectionId, name }) => {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end', flexDirection: 'row', gap: SPACING.sm },
   counter: { flexShrink: 0, marginLeft: 'auto' },
+  field: { borderRadius: RADII.xl, flex: 1, paddingVertical: SPACING.sm },
   input: {
-    borderRadius: RADII.xl,
-    flex: 1,
     fontSize: TYPOGRAPHY.body.fontSize,
-    maxHeight: 128,
-    minHeight: SIZES.touchTarget,
+    maxHeight: 112,
+    minHeight: SIZES.touchTarget - 2 * SPACING.sm,
     outlineStyle: 'solid',
     outlineWidth: 0,
-    paddingBottom: 14,
     paddingHorizontal: SPACING.lg,
-    // iOS ignores paddingVertical at the top of a multiline input.
-    paddingTop: 14,
+    paddingVertical: 6,
   },
 });
 

@@ -11,7 +11,8 @@ const TILES = {
   unshared: { icon: 'lock-closed', tone: 'neutral' },
   sharedByOther: { icon: 'lock-open', tone: 'primary' },
   sharedByMe: { icon: 'hourglass', tone: 'primary' },
-  notLoaded: { icon: 'cloud-offline', tone: 'neutral' },
+  loading: { icon: 'call', tone: 'primary' },
+  offline: { icon: 'cloud-offline', tone: 'neutral' },
   hiddenAgain: { icon: 'eye-off', tone: 'neutral' },
 };
 

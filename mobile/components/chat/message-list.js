@@ -27,6 +27,7 @@ const MessageList = ({ connection, history, rows }) => {
   const listRef = useRef(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const earlierMessages = useEarlierMessages(connection.id);
+  const isHistoryComplete = !hasEarlierMessages(history);
   const lastQueuedAt = rows.at(-1).message.queuedAt;
 
   // The list follows new messages only near its end, but the user must see what they just sent.
@@ -35,11 +36,11 @@ const MessageList = ({ connection, history, rows }) => {
   }, [lastQueuedAt]);
 
   const loadEarlierMessages = () => {
-    if (hasEarlierMessages(history) && !earlierMessages.isPending) earlierMessages.mutate();
+    if (!isHistoryComplete && !earlierMessages.isPending) earlierMessages.mutate();
   };
 
-  const header = hasEarlierMessages(history) ? (
-    <>
+  const header = !isHistoryComplete && (
+    <View style={styles.header}>
       <ErrorNotice error={earlierMessages.error} />
       <Button
         label={t('chat.history.loadEarlier')}
@@ -47,9 +48,19 @@ const MessageList = ({ connection, history, rows }) => {
         loading={earlierMessages.isPending}
         onPress={loadEarlierMessages}
       />
+    </View>
+  );
+
+  // As a list header, the post would stay at the top of a short chat, far from its first message.
+  const renderRow = ({ item, index }) => (
+    <>
+      {index === 0 && isHistoryComplete && (
+        <View style={styles.header}>
+          <ConnectionPost connection={connection} background="track" />
+        </View>
+      )}
+      <MessageRow row={item} isChatOpen={connection.isChatOpen} />
     </>
-  ) : (
-    <ConnectionPost connection={connection} background="track" />
   );
 
   return (
@@ -58,9 +69,8 @@ const MessageList = ({ connection, history, rows }) => {
         ref={listRef}
         data={rows}
         keyExtractor={getRowKey}
-        renderItem={({ item }) => <MessageRow row={item} isChatOpen={connection.isChatOpen} />}
-        ListHeaderComponent={<View style={styles.header}>{header}</View>}
-        ListFooterComponent={<View style={styles.footer} />}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={loadEarlierMessages}
         onScroll={(event) => setIsScrolledUp(isScreenAboveEnd(event.nativeEvent))}
@@ -80,8 +90,7 @@ const MessageList = ({ connection, history, rows }) => {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  header: { paddingHorizontal: SPACING.lg },
-  footer: { height: SPACING.md },
+  header: { paddingBottom: SPACING.xs, paddingHorizontal: SPACING.lg },
   scrollButton: {
     bottom: SPACING.md,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.2)',

@@ -12,10 +12,10 @@ import Text from '../ui/text';
 const MessageRow = ({ row, isChatOpen }) => {
   const { colors } = useTheme();
   const { formatDay } = useFormatters();
-  const { message, isOwn, isFirstOfDay, isFirstOfSender } = row;
+  const { message, isOwn, isFirstOfDay, isLastOfSender } = row;
 
   return (
-    <View style={[styles.row, isFirstOfSender && styles.firstOfSender]}>
+    <View style={[styles.row, isLastOfSender && styles.lastOfSender]}>
       {isFirstOfDay && (
         <View style={[styles.day, { backgroundColor: colors.track }]}>
           <Text role="heading" variant="caption" weight="medium" color="textSecondary">
@@ -33,8 +33,8 @@ const MessageRow = ({ row, isChatOpen }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingTop: 3 },
-  firstOfSender: { paddingTop: SPACING.sm },
+  row: { paddingBottom: 3, paddingHorizontal: SPACING.lg },
+  lastOfSender: { paddingBottom: 10 },
   day: {
     alignSelf: 'center',
     borderRadius: RADII.full,

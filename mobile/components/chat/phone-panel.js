@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import HiddenPhone from './hidden-phone';
 import RevealedPhone from './revealed-phone';
 import SharePhoneSheet from './share-phone-sheet';
+import { useIsOnline } from '../../hooks/use-is-online';
 import { getPhoneSharingState } from '../../utils/connection';
 import { formatUserName } from '../../utils/user-name';
 
@@ -14,7 +15,8 @@ const PhonePanel = ({ connection, compact }) => {
   const [hadBothSharedAtMount] = useState(
     connection.hasSharedPhone && connection.otherHasSharedPhone,
   );
-  const sharingState = getPhoneSharingState(connection);
+  const isOnline = useIsOnline();
+  const sharingState = getPhoneSharingState(connection, isOnline);
   if (!sharingState) return null;
 
   const name = formatUserName(connection.otherUser, t);

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
+import { useDialNumber } from '../../hooks/use-dial-number';
 import { useTheme } from '../../hooks/use-theme';
 import { usePlatform } from '../../platform/platform-context';
-import { showErrorToast, showToast } from '../../stores/toast-store';
+import { showToast } from '../../stores/toast-store';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { formatPhoneNumber } from '../../utils/phone-number';
 import Button from '../ui/button';
@@ -19,6 +20,7 @@ const RevealedPhone = ({ phone, compact, isNew }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { system } = usePlatform();
+  const dialNumber = useDialNumber(phone);
   const Container = isNew ? PopIn : View;
 
   useEffect(() => {
@@ -28,11 +30,6 @@ const RevealedPhone = ({ phone, compact, isNew }) => {
   const copyNumber = async () => {
     await system.copyText(phone);
     showToast(t('chat.phone.copied'));
-  };
-
-  const dialNumber = async () => {
-    const isDialerOpen = await system.dialNumber(phone);
-    if (!isDialerOpen) showErrorToast(t('chat.phone.cannotCall'));
   };
 
   const callProps = { icon: 'call', label: t('chat.phone.call'), onPress: dialNumber };

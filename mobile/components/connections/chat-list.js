@@ -5,10 +5,12 @@ import ChatCard from './chat-card';
 import EmptyConnections from './empty-connections';
 import { SPACING } from '../../constants/theme';
 import { useConnections } from '../../hooks/use-connections';
+import NotificationPrompt from '../notifications/notification-prompt';
 import Button from '../ui/button';
+import Card from '../ui/card';
 import PagedList from '../ui/paged-list';
-import QueryState from '../ui/query-state';
 import SectionHeading from '../ui/section-heading';
+import SectionState from '../ui/section-state';
 
 const renderChat = ({ item }) => <ChatCard connection={item} />;
 
@@ -18,11 +20,13 @@ const PastChats = ({ query }) => {
   return (
     <View style={styles.section}>
       <SectionHeading title={t('connections.views.past')} />
-      <QueryState query={query}>
-        {(connections) =>
-          connections.map((connection) => <ChatCard key={connection.id} connection={connection} />)
-        }
-      </QueryState>
+      {query.data ? (
+        query.data.map((connection) => <ChatCard key={connection.id} connection={connection} />)
+      ) : (
+        <Card list>
+          <SectionState query={query} />
+        </Card>
+      )}
       {query.hasNextPage && (
         <Button
           label={t('connections.showMore')}
@@ -47,12 +51,18 @@ const ChatList = () => {
       query={activeQuery}
       renderItem={renderChat}
       emptyState={<EmptyConnections view="active" compact={hasPastSection} />}
-      footer={isActiveListComplete && hasPastSection && <PastChats query={pastQuery} />}
+      footer={
+        <>
+          {activeQuery.data?.length > 0 && <NotificationPrompt style={styles.prompt} />}
+          {isActiveListComplete && hasPastSection && <PastChats query={pastQuery} />}
+        </>
+      }
     />
   );
 };
 
 const styles = StyleSheet.create({
+  prompt: { marginTop: SPACING.md },
   section: { gap: SPACING.md, paddingTop: SPACING.lg },
 });
 

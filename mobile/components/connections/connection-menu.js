@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FinalActionSheet from './final-action-sheet';
-import { getProfileParams, isReviewAllowed } from '../../utils/connection';
+import { getProfileParams, wasAccepted } from '../../utils/connection';
 import { formatUserName } from '../../utils/user-name';
 import BlockSheet from '../safety/block-sheet';
 import IconButton from '../ui/icon-button';
@@ -24,7 +24,7 @@ const ConnectionMenu = ({ connection, color, style }) => {
       icon: 'person',
       onPress: () => navigate('ProfileDetail', getProfileParams(connection)),
     },
-    isReviewAllowed(connection) && {
+    wasAccepted(connection) && {
       label: t('connections.menu.review'),
       icon: 'star',
       onPress: () => navigate('Review', { connectionId }),

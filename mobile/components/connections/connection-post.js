@@ -13,7 +13,7 @@ import Pressable from '../ui/pressable';
 import Text from '../ui/text';
 
 /** The post that `connection` is about. A helper can open it for as long as it is listed. */
-const ConnectionPost = ({ connection, background = 'fill' }) => {
+const ConnectionPost = ({ connection, background = 'background' }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { navigate } = useNavigation();

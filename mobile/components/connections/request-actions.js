@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import FinalActionSheet from './final-action-sheet';
-import { SPACING } from '../../constants/theme';
 import { useConnectionAction } from '../../hooks/use-connections';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { showErrorToast } from '../../stores/toast-store';
 import { getErrorMessage } from '../../utils/error-message';
 import { playSuccessHaptic } from '../../utils/haptics';
 import Button from '../ui/button';
+import ButtonRow from '../ui/button-row';
 import IconLabel from '../ui/icon-label';
 
 /** Withdraw for the requester of `connection`; Decline and Accept for its recipient. */
@@ -26,32 +26,36 @@ const RequestActions = ({ connection, name, onAccepted }) => {
     onError: (error) => showErrorToast(getErrorMessage(error, t)),
   });
 
+  const finalActionButton = (
+    <Button
+      label={t(`connections.request.${finalAction}`)}
+      variant="secondary"
+      compact
+      disabled={!isOnline || acceptance.isPending}
+      onPress={() => setIsSheetVisible(true)}
+    />
+  );
+
   return (
     <>
-      <View style={styles.row}>
-        <Button
-          label={t(`connections.request.${finalAction}`)}
-          variant="secondary"
-          compact
-          disabled={!isOnline || acceptance.isPending}
-          onPress={() => setIsSheetVisible(true)}
-          style={styles.button}
-        />
-        {!connection.isRequester && (
+      {connection.isRequester ? (
+        finalActionButton
+      ) : (
+        <ButtonRow>
+          {finalActionButton}
           <Button
             label={t('connections.request.accept')}
             compact
             disabled={!isOnline}
             loading={acceptance.isPending}
             onPress={() => acceptance.mutate()}
-            style={styles.button}
           />
-        )}
-      </View>
+        </ButtonRow>
+      )}
       {!isOnline && (
         <IconLabel
           icon="cloud-offline-outline"
-          label={t('connections.needsInternet')}
+          label={t('ui.needsInternet')}
           style={styles.reason}
         />
       )}
@@ -67,8 +71,6 @@ const RequestActions = ({ connection, name, onAccepted }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
   reason: { alignSelf: 'center' },
 });
 

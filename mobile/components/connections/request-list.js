@@ -1,6 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import EmptyConnections from './empty-connections';
 import RequestCard from './request-card';
+import { SPACING } from '../../constants/theme';
 import { useConnections } from '../../hooks/use-connections';
+import NotificationPrompt from '../notifications/notification-prompt';
 import PagedList from '../ui/paged-list';
 
 // Without the key, a recycled card would show its open sheet for another request.
@@ -14,8 +18,13 @@ const RequestList = ({ view }) => {
       query={query}
       renderItem={renderRequest}
       emptyState={<EmptyConnections view={view} />}
+      footer={query.data?.length > 0 && <NotificationPrompt style={styles.prompt} />}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  prompt: { marginTop: SPACING.md },
+});
 
 export default RequestList;

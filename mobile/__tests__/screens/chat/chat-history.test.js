@@ -2,7 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
+import { AppLockedContext } from '../../../hooks/use-is-app-locked';
 import { navigationRef } from '../../../navigation/navigation-ref';
+import ChatScreen from '../../../screens/chat/chat-screen';
 import {
   CONNECTION_ID,
   createMessage,
@@ -132,6 +134,19 @@ describe('a read receipt', () => {
   ])('is not sent while %s', async (_, hideChat) => {
     await renderChat();
     await hideChat();
+
+    await emitUnreadMessage(1);
+
+    expect(getReadNumbers()).toEqual([]);
+  });
+
+  it('is not sent while the app is locked', async () => {
+    const LockedChatScreen = (props) => (
+      <AppLockedContext value>
+        <ChatScreen {...props} />
+      </AppLockedContext>
+    );
+    await renderChat({ Screen: LockedChatScreen });
 
     await emitUnreadMessage(1);
 

@@ -105,11 +105,11 @@ describe('the menu', () => {
   });
 
   it.each([
-    ['2020-01-01T00:00:00Z', 1],
-    ['2999-01-01T00:00:00Z', 0],
-    [null, 0],
-  ])('with reviewOpensAt %s has %d review items', async (reviewOpensAt, expectedCount) => {
-    const { user } = await renderChat({ connection: createConnection({ reviewOpensAt }) });
+    ['active', 1],
+    ['ended', 1],
+    ['declined', 0],
+  ])('in the state %s has %d review items', async (state, expectedCount) => {
+    const { user } = await renderChat({ connection: createConnection({ state }) });
 
     await user.press(getButton(MENU_LABEL));
 

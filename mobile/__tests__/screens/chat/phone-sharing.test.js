@@ -2,7 +2,10 @@ import { dehydrate } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { getConnectionListQueryKey } from '../../../services/connection-cache';
+import {
+  getConnectionListQueryKey,
+  getConnectionQueryKey,
+} from '../../../services/connection-cache';
 import { queryClient } from '../../../services/query-client';
 import { serializeCache } from '../../../utils/cache-serializer';
 import { playSuccessHaptic } from '../../../utils/haptics';
@@ -192,6 +195,14 @@ describe.each([
     await completeHandshake();
 
     expect(queryNumber()).not.toBeOnTheScreen();
+  });
+
+  it('leaves the memory on reconnect when its chat is not open', async () => {
+    queryClient.setQueryData(getConnectionQueryKey(CONNECTION_ID), createRevealedConnection());
+
+    await renderChat({ Screen: () => null, connection: closedConnection });
+
+    expect(queryClient.getQueryData(getConnectionQueryKey(CONNECTION_ID)).otherPhone).toBeNull();
   });
 
   it('is not restored by a late phone.revealed frame', async () => {

@@ -1,0 +1,124 @@
+import { createChatPage, createConnectedPair, insertMessages } from './support/chat';
+import { expect, test } from './support/fixtures';
+
+let family, helper, connection, helperApp;
+
+const fetchStoredBodies = async (api) => {
+  const { items } = await api.call(family, 'GET', `/connections/${connection.id}/messages`);
+  return items.map(({ body }) => body).reverse();
+};
+
+test.beforeEach(async ({ api, openApp, t }) => {
+  ({ family, helper, connection } = await createConnectedPair(api));
+  helperApp = createChatPage(await openApp(helper), t);
+});
+
+test('acceptance check 10: an offline message is queued and delivered once', async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const familyApp = createChatPage(await openApp(family), t);
+  await familyApp.openChat(helper);
+  await helperApp.openChat(family);
+  await helperApp.setOffline(true);
+
+  await helperApp.sendMessage('I am on my way.');
+  await expect(helperApp.getStatusIcons('queued')).toBeVisible();
+  await helperApp.setOffline(false);
+
+  await expect(helperApp.getStatusIcons('read')).toBeVisible();
+  await expect(familyApp.getText('I am on my way.')).toHaveCount(1);
+  expect(await fetchStoredBodies(api)).toEqual(['I am on my way.']);
+});
+
+test('queued messages survive a restart in order', async ({ api }) => {
+  await helperApp.openChat(family);
+  await helperApp.setOffline(true);
+  for (const body of ['One', 'Two', 'Three']) await helperApp.sendMessage(body);
+  await expect(helperApp.getStatusIcons('queued')).toHaveCount(3);
+
+  await helperApp.page.goto('about:blank');
+  await helperApp.setOffline(false);
+  await helperApp.page.goBack();
+
+  await expect.poll(() => fetchStoredBodies(api)).toEqual(['One', 'Two', 'Three']);
+});
+
+test('a message whose acknowledgement is lost is stored once', async ({ api }) => {
+  let acknowledgementCount = 0;
+  await helperApp.openList('active');
+  await helperApp.page.routeWebSocket('**/ws', (appSocket) => {
+    appSocket.connectToServer().onMessage((data) => {
+      const isAcknowledgement = JSON.parse(data).type === 'message.new';
+      if (isAcknowledgement) acknowledgementCount += 1;
+      if (isAcknowledgement && acknowledgementCount === 1) appSocket.close();
+      else appSocket.send(data);
+    });
+  });
+  await helperApp.page.reload();
+  await helperApp.openChat(family);
+
+  await helperApp.sendMessage('Selam');
+
+  await expect.poll(() => acknowledgementCount).toBe(2);
+  expect(await fetchStoredBodies(api)).toEqual(['Selam']);
+  await expect(helperApp.getText('Selam')).toHaveCount(1);
+});
+
+test('a message queued for a connection that ends shows "Not sent"', async ({ api, t }) => {
+  await helperApp.openChat(family);
+  await helperApp.setOffline(true);
+  await helperApp.sendMessage('Are you there?');
+
+  await api.call(family, 'POST', `/connections/${connection.id}/end`);
+  await helperApp.setOffline(false);
+
+  await expect(helperApp.getText(t('chat.status.refused'))).toBeVisible();
+  await expect(helperApp.composer).toBeHidden();
+});
+
+test('the unread count clears when the chat is read', async ({ openApp, t }) => {
+  const familyApp = createChatPage(await openApp(family), t);
+  const unreadBadge = familyApp.page.getByLabel(t('connections.row.unread', { unreadCount: 1 }));
+  await familyApp.openList('active');
+  await helperApp.openChat(family);
+  await helperApp.sendMessage('Selam');
+
+  await unreadBadge.click();
+  await expect(helperApp.getStatusIcons('read')).toBeVisible();
+  await familyApp.getButton('ui.back').click();
+
+  await expect(unreadBadge).toHaveCount(0);
+});
+
+test.describe('a long history', () => {
+  const scrollToFirstMessage = () =>
+    expect(async () => {
+      await helperApp.page.mouse.move(200, 500);
+      await helperApp.page.mouse.wheel(0, -1500);
+      await expect(helperApp.getText('Message 1')).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0] });
+
+  test.beforeEach(async ({ sql }) => {
+    const entries = Array.from({ length: 120 }, (_, index) => [family, `Message ${index + 1}`, 5]);
+    await helperApp.openList('active');
+    await insertMessages(sql, connection, entries);
+    await helperApp.getText(family.displayName).click();
+    await expect(helperApp.getText('Message 119')).toBeInViewport();
+  });
+
+  test('loads page by page while the user scrolls up', async () => {
+    await scrollToFirstMessage();
+
+    await expect(helperApp.getButton('chat.history.loadEarlier')).toBeHidden();
+  });
+
+  test('scrolls to a message that the user sends', async () => {
+    await scrollToFirstMessage();
+
+    await helperApp.sendMessage('Selam');
+
+    await expect(helperApp.getText('Selam')).toBeInViewport();
+  });
+});

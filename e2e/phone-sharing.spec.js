@@ -1,0 +1,85 @@
+import { createChatPage, createConnectedPair } from './support/chat';
+import { expect, test } from './support/fixtures';
+import { formatPhoneNumber } from '../mobile/utils/phone-number';
+
+let family, helper, connection, helperApp;
+
+const getNumber = (app, user) => app.getText(formatPhoneNumber(user.phone));
+
+test.beforeEach(async ({ api, openApp, t }) => {
+  ({ family, helper, connection } = await createConnectedPair(api));
+  helperApp = createChatPage(await openApp(helper), t);
+  await helperApp.openChat(family);
+});
+
+test('acceptance check 7: numbers appear only after both users share', async ({ openApp, t }) => {
+  const familyApp = createChatPage(await openApp(family), t);
+  await familyApp.openChat(helper);
+
+  await helperApp.sharePhone();
+  await expect(helperApp.getText(t('chat.phone.sharedByMe.title'))).toBeVisible();
+  await expect(
+    familyApp.getText(t('chat.phone.sharedByOther.title', { name: helper.displayName })),
+  ).toBeVisible();
+  await expect(getNumber(helperApp, family)).toBeHidden();
+  await expect(getNumber(familyApp, helper)).toBeHidden();
+
+  await familyApp.sharePhone();
+  await expect(getNumber(helperApp, family)).toBeVisible();
+  await expect(getNumber(familyApp, helper)).toBeVisible();
+});
+
+test.describe('a revealed number', () => {
+  const CLOSING_ACTIONS = {
+    'ends the connection': ({ api }) =>
+      api.call(family, 'POST', `/connections/${connection.id}/end`),
+    'blocks the user': ({ api }) => api.call(family, 'POST', '/blocks', { blockedId: helper.id }),
+    'deletes their account': ({ api }) => api.call(family, 'DELETE', '/me'),
+    'is suspended': ({ sql }) =>
+      sql("UPDATE users SET status = 'suspended' WHERE id = $1", [family.id]),
+  };
+
+  test.beforeEach(async ({ api }) => {
+    for (const user of [family, helper]) {
+      await api.call(user, 'POST', `/connections/${connection.id}/share-phone`);
+    }
+    await expect(getNumber(helperApp, family)).toBeVisible();
+  });
+
+  for (const [description, closeChat] of Object.entries(CLOSING_ACTIONS)) {
+    test(`is hidden when its owner ${description}`, async ({ api, sql, t }) => {
+      await closeChat({ api, sql });
+
+      await expect(helperApp.getText(t('chat.phone.hiddenAgain.title'))).toBeVisible();
+      await expect(getNumber(helperApp, family)).toBeHidden();
+    });
+  }
+
+  test('is hidden on reconnect after an end', async ({ api }) => {
+    await helperApp.setOffline(true);
+    await api.call(family, 'POST', `/connections/${connection.id}/end`);
+
+    await helperApp.setOffline(false);
+
+    await expect(getNumber(helperApp, family)).toBeHidden();
+  });
+
+  test("is not in the device's storage", async () => {
+    const readStorage = () => helperApp.page.evaluate(() => Object.values(localStorage).join());
+
+    await expect.poll(readStorage).toContain('"hasSharedPhone":true,"otherHasSharedPhone":true');
+
+    expect(await readStorage()).not.toContain(family.phone.slice(-9));
+  });
+
+  test('does not carry over to a new connection of the same pair', async ({ api, t }) => {
+    await api.call(family, 'POST', `/connections/${connection.id}/end`);
+    await api.createActiveConnection(family, helper);
+
+    await helperApp.getButton('ui.back').click();
+    await helperApp.getText(t('connections.views.past')).waitFor();
+    await helperApp.getText(t('connections.row.noMessages')).click();
+
+    await expect(helperApp.getText(t('chat.phone.unshared.title'))).toBeVisible();
+  });
+});
