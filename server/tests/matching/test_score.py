@@ -141,3 +141,15 @@ async def test_hides_a_score_below_20(factory, list_helpers, wage, expected_scor
     matches = await list_helpers(family, post)
 
     assert [match["score"] for match in matches] == expected_scores
+
+
+@pytest.mark.parametrize(
+    "interval", [(0, "00:00", "00:01"), (3, "08:07", "08:21"), (6, "23:59", "24:00")]
+)
+async def test_upper_bound_keeps_a_match_of_part_of_a_half_hour(get_match, interval):
+    schedule = build_schedule(interval)
+    mismatches = {"services": ["other"], "lat": 13.5, "wage_min": 50_000, "wage_max": 50_000}
+
+    match = await get_match({"schedule": schedule}, {"availability": schedule, **mismatches})
+
+    assert match["score"] == 25
