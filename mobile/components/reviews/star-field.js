@@ -40,7 +40,7 @@ const StarField = ({ control }) => {
           >
             <Icon
               name={stars <= value ? 'star' : 'star-outline'}
-              color={stars <= value ? 'star' : 'borderStrong'}
+              color={stars <= value ? 'star' : 'textTertiary'}
               size={40}
             />
           </Pressable>

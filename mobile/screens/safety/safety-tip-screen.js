@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import HelpLineRow from '../../components/safety/help-line-row';
 import Button from '../../components/ui/button';
 import Card from '../../components/ui/card';
+import EmptyState from '../../components/ui/empty-state';
 import FactRow from '../../components/ui/fact-row';
 import Header from '../../components/ui/header';
-import PageIntro from '../../components/ui/page-intro';
 import Screen from '../../components/ui/screen';
+import StepIndicator from '../../components/ui/step-indicator';
 import { SAFETY_TIPS, TIP_IDS_BY_ROLE } from '../../constants/safety-tips';
 
 const SafetyTipScreen = ({ navigation, route }) => {
@@ -16,13 +17,17 @@ const SafetyTipScreen = ({ navigation, route }) => {
   const tipIds = TIP_IDS_BY_ROLE[role];
   const tipIndex = tipIds.indexOf(tipId);
   const nextTipId = tipIds[tipIndex + 1];
+  const progress = { step: tipIndex + 1, stepCount: tipIds.length };
 
   const header = (
-    <Header
-      title={t('safety.tipsHeading')}
-      right={t('ui.stepCount', { step: tipIndex + 1, stepCount: tipIds.length })}
-      onBack={navigation.goBack}
-    />
+    <>
+      <Header
+        title={t('safety.tipsHeading')}
+        right={t('ui.stepCount', progress)}
+        onBack={navigation.goBack}
+      />
+      <StepIndicator {...progress} />
+    </>
   );
   const footer = nextTipId ? (
     <Button
@@ -35,22 +40,29 @@ const SafetyTipScreen = ({ navigation, route }) => {
 
   // The key resets the scroll offset for the next tip.
   return (
-    <Screen key={tipId} scrollable header={header} footer={footer}>
-      <PageIntro
+    <Screen key={tipId} scrollable background="surface" header={header} footer={footer}>
+      <EmptyState
+        large
         illustration={illustration}
         title={t(`safety.tips.${tipId}.title`)}
         message={t(`safety.tips.${tipId}.summary`)}
-      />
-      <Card list>
-        {Object.entries(points).map(([point, icon]) => (
-          <FactRow key={point} icon={icon} tone={tone} text={t(`safety.tips.${tipId}.${point}`)} />
-        ))}
-      </Card>
-      {helpLineId && (
+      >
         <Card list>
-          <HelpLineRow helpLineId={helpLineId} />
+          {Object.entries(points).map(([point, icon]) => (
+            <FactRow
+              key={point}
+              icon={icon}
+              tone={tone}
+              text={t(`safety.tips.${tipId}.${point}`)}
+            />
+          ))}
         </Card>
-      )}
+        {helpLineId && (
+          <Card list>
+            <HelpLineRow helpLineId={helpLineId} />
+          </Card>
+        )}
+      </EmptyState>
     </Screen>
   );
 };

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import BlockedUserCard from '../../components/settings/blocked-user-card';
+import Banner from '../../components/ui/banner';
 import EmptyState from '../../components/ui/empty-state';
 import Header from '../../components/ui/header';
 import PagedList from '../../components/ui/paged-list';
 import Screen from '../../components/ui/screen';
-import Text from '../../components/ui/text';
 import { useBlocks } from '../../hooks/use-blocks';
 
 const getBlockedId = (block) => block.blockedId;
@@ -27,7 +27,9 @@ const BlockedUsersScreen = ({ navigation }) => {
         keyExtractor={getBlockedId}
         renderItem={renderBlock}
         header={
-          query.data?.length > 0 && <Text variant="secondary">{t('settings.blocked.hint')}</Text>
+          query.data?.length > 0 && (
+            <Banner icon="shield-checkmark" message={t('settings.blocked.hint')} />
+          )
         }
         emptyState={
           <EmptyState

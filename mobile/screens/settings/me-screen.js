@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ProfileIdentity from '../../components/profile/detail/profile-identity';
 import UnderReviewBanner from '../../components/safety/under-review-banner';
 import AvailabilitySwitch from '../../components/settings/availability-switch';
+import OwnStatistics from '../../components/settings/own-statistics';
 import Button from '../../components/ui/button';
 import ButtonRow from '../../components/ui/button-row';
 import Card from '../../components/ui/card';
@@ -39,6 +40,9 @@ const MeScreen = ({ navigation: { navigate } }) => {
       refreshControl={<QueryRefreshControl query={query} />}
     >
       <ProfileIdentity profile={{ ...me.profile, isVerified }} />
+      <UnderReviewBanner />
+      <VerificationBanner />
+      <OwnStatistics me={me} />
       <ButtonRow>
         <Button
           compact
@@ -54,8 +58,6 @@ const MeScreen = ({ navigation: { navigate } }) => {
           onPress={() => navigate('ProfileDetail', { userId: me.id })}
         />
       </ButtonRow>
-      <UnderReviewBanner />
-      <VerificationBanner />
       {me.role === 'helper' && <AvailabilitySwitch me={me} />}
       <Card list>
         {isVerified && (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Card from '../../components/ui/card';
 import Header from '../../components/ui/header';
@@ -18,6 +18,8 @@ const TOPICS = [
   { id: 'messages', icon: 'chatbubble', tone: 'teal' },
   { id: 'reports', icon: 'flag', tone: 'danger' },
   { id: 'notifications', icon: 'notifications', tone: 'warning' },
+  { id: 'account', icon: 'settings', tone: 'neutral' },
+  { id: 'device', icon: 'phone-portrait', tone: 'blue' },
 ];
 
 const PrivacyScreen = ({ navigation }) => {
@@ -46,8 +48,10 @@ const PrivacyScreen = ({ navigation }) => {
         ))}
       </Card>
       <Card title={t('settings.privacy.credits.title')}>
-        <Text variant="secondary">{t('settings.privacy.credits.subCities')}</Text>
-        <Text variant="secondary">{t('settings.privacy.credits.towns')}</Text>
+        <View>
+          <Text variant="secondary">{t('settings.privacy.credits.subCities')}</Text>
+          <Text variant="secondary">{t('settings.privacy.credits.towns')}</Text>
+        </View>
       </Card>
     </Screen>
   );

@@ -11,6 +11,8 @@ const renderReviews = (reviews, userId = 'user-id') => {
   return renderScreen(UserReviewsScreen, { params: { userId } });
 };
 
+jest.useFakeTimers();
+
 it('shows the rating average', async () => {
   mockApi.onGet('/users/user-id').reply(200, createProfile({ ratingAvg: 4.667, ratingCount: 3 }));
 

@@ -5,7 +5,14 @@ import { createMe, createProfile } from '../../support/factories';
 import { getRequestBodies, mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
 
-const PROFILE = createProfile({ isAvailable: true, ratingAvg: 4.5, ratingCount: 2 });
+const PROFILE = createProfile({
+  isAvailable: true,
+  ratingAvg: 4.5,
+  ratingCount: 2,
+  experienceYears: 6,
+  wageMin: 4500,
+  wageMax: 5500,
+});
 
 const getSwitch = () => screen.getByRole('switch', { name: 'Available for work' });
 
