@@ -1,0 +1,46 @@
+import { createChatPage } from './chat';
+
+export const setActiveHours = (sql, connection, hours) =>
+  sql('UPDATE connections SET responded_at = now() - make_interval(hours => $2) WHERE id = $1', [
+    connection.id,
+    hours,
+  ]);
+
+/** Sends a report about `subject` from each of `reporterCount` new verified families. */
+export const createReports = (api, subject, reporterCount) =>
+  Promise.all(
+    Array.from({ length: reporterCount }, async () =>
+      api.call(await api.createFamily(), 'POST', '/reports', {
+        subjectId: subject.id,
+        reason: 'fraud',
+      }),
+    ),
+  );
+
+/** Extends the chat page with the actions of the Safety and Me tabs and of the review form. */
+export const createAccountPage = (page, t) => {
+  const chatPage = createChatPage(page, t);
+  const pressButton = (key, values) => chatPage.getButton(key, values).last().click();
+  const pressRow = (key) => chatPage.getText(t(key)).last().click();
+  const openTab = (tab) =>
+    page.getByRole('tab', { name: t(`navigation.${tab}`), exact: true }).click();
+
+  return {
+    ...chatPage,
+    pressButton,
+    pressRow,
+    openTab,
+    getMessage: (key, values) => chatPage.getText(t(key, values)).last(),
+    getSwitch: (key) => page.getByRole('switch', { name: t(key) }),
+    selectOption: (name) => page.getByRole('radio', { name }).click(),
+    openSettings: async () => {
+      await openTab('me');
+      await pressRow('settings.title');
+    },
+    selectChatAction: async (otherUser, action) => {
+      await chatPage.openChat(otherUser);
+      await chatPage.openMenu(otherUser);
+      await pressButton(`connections.menu.${action}`);
+    },
+  };
+};
