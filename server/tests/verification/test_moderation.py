@@ -15,6 +15,7 @@ from tests.support.verification import (
 from wabi.safety.tasks import notify_moderators
 from wabi.verification.decisions import requeue_undecided_verifications
 from wabi.verification.export import export_images
+from wabi.verification.id_checker import PASSED
 from wabi.verification.retention import delete_expired_images
 
 
@@ -57,6 +58,30 @@ async def test_decision_in_sql_takes_full_effect(applicant, sql, result, reason,
     assert (user["verification"], user["rejectReason"]) == (expected_state, reason)
     assert (status["result"], status["isAwaitingModerator"]) == (result, False)
     assert notifications == [(applicant.id, "verification_decided")]
+
+
+async def test_worker_does_not_wait_for_the_row_lock_of_a_moderator(applicant, id_checker, sql):
+    async def lock_row_during_check(**_arguments):
+        sql.execute("SELECT FROM verifications FOR UPDATE")
+        return PASSED
+
+    id_checker.check_images = lock_row_during_check
+
+    with sql.transaction():
+        await applicant.complete_attempt()
+        sql.execute("UPDATE verifications SET result = 'fail', reason = 'face_mismatch'")
+
+    assert (await applicant.get_status())["result"] == "fail"
+
+
+async def test_submission_does_not_wait_for_the_row_lock_of_a_moderator(applicant, sql):
+    await applicant.complete_attempt(BORDERLINE_ID_NUMBER)
+
+    with sql.transaction():
+        sql.execute("SELECT FROM verifications FOR UPDATE")
+        response = await applicant.submit_verification()
+
+    assert response.json()["error"] == "verification_pending"
 
 
 async def test_revoking_a_pass_removes_the_badge(applicant, sql):

@@ -1,4 +1,7 @@
-"""Row locks. A trigger on `verifications` updates the user, so the user is always locked first."""
+"""Row locks. A trigger on `verifications` updates the user, so the user is always locked first.
+
+A moderator's UPDATE locks in the opposite order. Waiting for its row would therefore deadlock.
+"""
 
 from uuid import UUID
 
@@ -24,9 +27,7 @@ async def lock_unconfirmed_submission(
     if user.is_verified:
         raise ConflictError(ErrorCode.ALREADY_VERIFIED, "The caller is already verified")
     pending_verification = await session.scalar(
-        select(Verification)
-        .where(Verification.user_id == user_id, Verification.result == VerificationResult.PENDING)
-        .with_for_update()
+        select(Verification).filter_by(user_id=user_id, result=VerificationResult.PENDING)
     )
     if pending_verification and not pending_verification.requires_issuer_code:
         raise ConflictError(ErrorCode.VERIFICATION_PENDING, "A submission awaits its decision")
@@ -36,9 +37,14 @@ async def lock_unconfirmed_submission(
 async def lock_verification(
     session: AsyncSession, *, verification_id: UUID, condition: ColumnElement[bool]
 ) -> Verification | None:
-    """Return the locked row, or None if it is deleted or no longer meets `condition`."""
+    """Return the locked row, or None if it is deleted, in use or no longer meets `condition`.
+
+    A periodic job finds a skipped row again if it still needs processing.
+    """
     has_id = Verification.id == verification_id
     await session.execute(
         select(User.id).join(Verification).where(has_id).with_for_update(of=User, key_share=True)
     )
-    return await session.scalar(select(Verification).where(has_id, condition).with_for_update())
+    return await session.scalar(
+        select(Verification).where(has_id, condition).with_for_update(skip_locked=True)
+    )
