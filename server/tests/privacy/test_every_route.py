@@ -45,7 +45,7 @@ def walk_routes(app, client, factory, resources, server_address, sql, caplog):
 
 @pytest.mark.parametrize("state", list(ConnectionState))
 async def test_number_appears_only_where_the_rule_allows(walk_routes, subtests, state):
-    # Subtests share one application, whose first walk takes several times as long as the next.
+    # Subtests share one application, which saves a third of the time of each walk.
     for flags, viewer in itertools.product(FLAG_PAIRS, VIEWERS):
         with subtests.test(flags=flags, viewer=viewer):
             result = await walk_routes(state, flags, viewer)

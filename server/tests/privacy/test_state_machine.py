@@ -58,14 +58,17 @@ class ConnectionMachine(RuleBasedStateMachine):
         state = self.connection.state
         self.connection.state = {"requested": "withdrawn", "active": "ended"}.get(state, state)
 
-    @initialize(role=roles, is_accepted=st.booleans(), sharers=st.lists(roles, unique=True))
-    def start_connection(self, role, is_accepted, sharers):
-        """Random steps alone would seldom get as far as two shares."""
-        self.request_connection(role)
-        if is_accepted:
-            self.answer_request(OTHER_ROLES[role], ("accept", "active"))
-            for sharer in sharers:
-                self.share_phone(sharer)
+    @initialize(role=roles, step_count=st.sampled_from([4, 3, 2, 1]))
+    def start_connection(self, role, step_count):
+        """Start on the path to a reveal, which random steps alone would seldom complete."""
+        steps = [
+            lambda: self.request_connection(role),
+            lambda: self.answer_request(OTHER_ROLES[role], ("accept", "active")),
+            lambda: self.share_phone(role),
+            lambda: self.share_phone(OTHER_ROLES[role]),
+        ]
+        for run_step in steps[:step_count]:
+            run_step()
 
     @rule(role=roles)
     def request_connection(self, role):

@@ -95,7 +95,8 @@ async def _read_frames(websocket: WebSocket, resources: Resources, subscriber: S
 
 
 async def _write_frames(websocket: WebSocket, subscriber: Subscriber) -> None:
-    with suppress(WebSocketDisconnect):
+    # uvicorn raises RuntimeError for a socket that it has closed itself, after a missed keepalive.
+    with suppress(WebSocketDisconnect, RuntimeError):
         while not isinstance(item := await subscriber.queue.get(), ApiError):
             await _send_frame(websocket, item)
         await _close_socket(websocket, item)
