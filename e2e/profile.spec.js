@@ -1,5 +1,10 @@
 import { expect, test } from './support/fixtures';
-import { fillHelperProfile, pressButton } from './support/profile-steps';
+import {
+  createMatchingPair,
+  fillHelperProfile,
+  openProfile,
+  pressButton,
+} from './support/profile-steps';
 
 const finishOnboarding = async (page, t) => {
   await pressButton(page, t('profile.editor.finish'));
@@ -53,4 +58,31 @@ test('a family that denies location places the pin by hand', async ({ api, openA
     lat: 9.035,
     lng: 38.735,
   });
+});
+
+test("a helper's profile explains her score to a family", async ({ api, openApp, t }) => {
+  const { family, helper } = await createMatchingPair(api);
+  const page = await openApp(family);
+
+  await openProfile(page, helper);
+
+  await expect(page.getByText('For “Cooking and child care”')).toBeVisible();
+  await expect(page.getByText('All 45 hours')).toBeVisible();
+  await expect(page.getByText(t('profile.match.wageWithinBudget.family'))).toBeVisible();
+});
+
+test('an edited wage changes the explanation that a family sees', async ({ api, openApp, t }) => {
+  const { family, helper } = await createMatchingPair(api);
+  const helperPage = await openApp(helper);
+  await helperPage.getByRole('tab', { name: t('navigation.me'), exact: true }).click();
+  await pressButton(helperPage, t('settings.me.editProfile'));
+
+  await helperPage.getByLabel(t('profile.amount.min')).fill('6,500');
+  await helperPage.getByLabel(t('profile.amount.max')).fill('7000');
+  await pressButton(helperPage, t('common.save'));
+  await expect(helperPage.getByText(t('profile.editor.saved'))).toBeVisible();
+
+  const familyPage = await openApp(family);
+  await openProfile(familyPage, helper);
+  await expect(familyPage.getByText('500 birr over your budget')).toBeVisible();
 });

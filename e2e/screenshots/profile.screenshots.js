@@ -116,6 +116,29 @@ test('family editor', async ({ api, openApp, capture, t }) => {
   await capture(page, 'state-offline');
 });
 
+test('own profile', async ({ api, openApp, capture, t }) => {
+  const page = await openApp(await api.createHelper({ isAvailable: false }));
+  await openTab(page, t('navigation.me'));
+  await pressButton(page, t('settings.me.editProfile'));
+  await pickPhoto(page, t, 'camera');
+  await capture(page, 'editor-11-saved-profile');
+
+  await pressButton(page, t('ui.close'));
+  await capture(page, 'state-unsaved-changes');
+  await pressButton(page, t('common.unsavedChanges.keepEditing'));
+
+  const pendingRoutes = [];
+  await page.route('**/me/profile', (route) => pendingRoutes.push(route));
+  await pressButton(page, t('common.save'));
+  await capture(page, 'state-submitting');
+  await pendingRoutes[0].continue();
+
+  await pressButton(page, t('settings.me.viewProfile'));
+  await expect(page.getByText(t('profile.detail.ownProfile'))).toBeVisible();
+  await expect(page.getByText(t('profile.editor.saved'))).toBeHidden();
+  await capture(page, 'detail-11-own');
+});
+
 test('helper detail', async ({ api, sql, openApp, capture, t }) => {
   const { family, helper } = await createMatchingPair(api, {
     services: ['cooking', 'childcare', 'laundry'],
@@ -178,12 +201,14 @@ test('family detail', async ({ api, openApp, capture, t }) => {
 test('detail states', async ({ api, openApp, capture, t }) => {
   const { family, helper } = await createMatchingPair(api);
   const page = await openApp(family);
-  const { promise: released, resolve: release } = Promise.withResolvers();
-  await page.route(`**/users/${helper.id}?*`, (route) => released.then(() => route.abort()));
+  const profileUrl = `**/users/${helper.id}?*`;
+  const pendingRoutes = [];
+  await page.route(profileUrl, (route) => pendingRoutes.push(route));
   await openProfile(page, helper);
   await capture(page, 'detail-08-loading');
 
-  release();
+  await page.route(profileUrl, (route) => route.abort());
+  await pendingRoutes[0].abort();
   await expect(page.getByText(t('ui.error.title'))).toBeVisible();
   await capture(page, 'detail-09-error');
 

@@ -1,1 +1,1 @@
-export const formatUserName = (user, t) => user?.displayName ?? t('profile.deletedUser');
+export const formatUserName = (user, t) => user?.displayName ?? t('common.deletedUser');

@@ -9,6 +9,7 @@ import Chip from '../ui/chip';
 import SelectField from '../ui/select-field';
 import Sheet from '../ui/sheet';
 import Text from '../ui/text';
+import WrappingRow from '../ui/wrapping-row';
 
 const AreaGroup = ({ title, areas, selectedName, onSelect }) => {
   const formatAreaName = useAreaName();
@@ -21,7 +22,7 @@ const AreaGroup = ({ title, areas, selectedName, onSelect }) => {
       <Text role="heading" variant="label" color="textSecondary">
         {title}
       </Text>
-      <View style={styles.chips}>
+      <WrappingRow style={styles.chips}>
         {options.map(({ area, label }) => (
           <Chip
             key={area.name}
@@ -30,7 +31,7 @@ const AreaGroup = ({ title, areas, selectedName, onSelect }) => {
             onPress={() => onSelect(area)}
           />
         ))}
-      </View>
+      </WrappingRow>
     </View>
   );
 };
@@ -74,8 +75,8 @@ const AreaSelect = ({ label, areaName, invalid, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
+  chips: { rowGap: SPACING.sm },
   group: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });
 
 export default AreaSelect;

@@ -30,7 +30,7 @@ const ChoiceTile = ({ role, label, hint, selected, onPress, style, ...iconProps 
           {label}
         </Text>
         {hint && (
-          <Text variant="caption" align="center">
+          <Text variant="caption" align="center" style={styles.hint}>
             {hint}
           </Text>
         )}
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   labels: { alignSelf: 'stretch', gap: 2 },
+  hint: { paddingHorizontal: SPACING.xs },
   mark: { position: 'absolute', right: SPACING.xs, top: SPACING.xs },
 });
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Illustration from '../illustrations/illustration';
 import Banner from '../ui/banner';
@@ -8,8 +8,12 @@ import Button from '../ui/button';
 import Sheet from '../ui/sheet';
 import VerifiedBadge from '../ui/verified-badge';
 
+// In a shorter window the illustration would push the warning out of view.
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 680;
+
 const ExplainedVerifiedBadge = () => {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
 
@@ -22,9 +26,11 @@ const ExplainedVerifiedBadge = () => {
         title={t('profile.badge.title')}
         footer={<Button label={t('profile.badge.close')} onPress={closeSheet} />}
       >
-        <View style={styles.illustration}>
-          <Illustration name="verified" width={160} />
-        </View>
+        {windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
+          <View style={styles.illustration}>
+            <Illustration name="verified" width={160} />
+          </View>
+        )}
         <Banner
           icon="shield-checkmark"
           title={t('profile.badge.identityTitle')}

@@ -8,6 +8,7 @@ import Header from '../../components/ui/header';
 import QueryRefreshControl from '../../components/ui/query-refresh-control';
 import QueryState, { isUnavailable } from '../../components/ui/query-state';
 import Screen from '../../components/ui/screen';
+import Text from '../../components/ui/text';
 import { useMe } from '../../hooks/use-me';
 import { useUserProfile } from '../../hooks/use-user-profile';
 
@@ -24,12 +25,17 @@ const ProfileDetailScreen = ({ navigation, route }) => {
 
   const header = (
     <Header
-      title={isNameHidden ? profile?.displayName : undefined}
       color="onCover"
       background="cover"
       onBack={navigation.goBack}
       right={profile && !isOwnProfile && <ProfileActions profile={profile} />}
-    />
+    >
+      {isNameHidden && (
+        <Text variant="heading" color="onCover" numberOfLines={1}>
+          {profile?.displayName}
+        </Text>
+      )}
+    </Header>
   );
 
   // A null match means that the post is gone, and the server refuses a request that names it.

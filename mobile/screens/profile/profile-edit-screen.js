@@ -59,7 +59,7 @@ const ProfileEditScreen = ({ navigation }) => {
     <FormScreen
       form={form}
       header={header}
-      submitLabel={isOnboarding ? t('profile.editor.finish') : t('profile.editor.save')}
+      submitLabel={isOnboarding ? t('profile.editor.finish') : t('common.save')}
       onSubmit={submitProfile}
       onSaved={({ photoError }) => (photoError ? setIsPhotoRetryOpen(true) : leaveEditor())}
     >

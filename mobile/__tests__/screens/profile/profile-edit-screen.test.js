@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '../../../navigation/navigation-ref';
 import ProfileEditScreen from '../../../screens/profile/profile-edit-screen';
 import { queryClient } from '../../../services/query-client';
 import { useAuthStore } from '../../../stores/auth-store';
@@ -147,6 +148,20 @@ describe('ProfileEditScreen with a saved profile', () => {
     await user.press(getButton('Save'));
 
     expect(getButton('Save')).toBeBusy();
+  });
+
+  it('does not navigate when a save finishes after the user has left', async () => {
+    let sendResponse;
+    mockApi.onPut('/me/profile').reply(() => new Promise((resolve) => (sendResponse = resolve)));
+    const { user } = await renderEditor();
+    await user.press(getButton('Save'));
+    await user.press(getButton('Close'));
+    await act(async () => navigationRef.navigate('Settings'));
+
+    await act(async () => sendResponse([200, createFamilyMe()]));
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+
+    expect(getCurrentRoute().name).toBe('Settings');
   });
 
   it('keeps the input and shows the cause when saving fails', async () => {

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { SERVICE_TONES } from '../../../constants/services';
-import { SPACING } from '../../../constants/theme';
 import Card from '../../ui/card';
 import Pill from '../../ui/pill';
 import Text from '../../ui/text';
+import WrappingRow from '../../ui/wrapping-row';
 import AvailabilitySummary from '../availability-summary';
 
 const HelperDetails = ({ profile: { services, availability, liveIn, bio } }) => {
@@ -14,7 +13,7 @@ const HelperDetails = ({ profile: { services, availability, liveIn, bio } }) => 
   return (
     <>
       <Card title={t('profile.detail.services')}>
-        <View style={styles.services}>
+        <WrappingRow>
           {services.map((service) => (
             <Pill
               key={service}
@@ -23,7 +22,7 @@ const HelperDetails = ({ profile: { services, availability, liveIn, bio } }) => 
               label={t(`services.${service}`)}
             />
           ))}
-        </View>
+        </WrappingRow>
       </Card>
       <Card
         title={t('profile.detail.availability')}
@@ -44,9 +43,5 @@ const HelperDetails = ({ profile: { services, availability, liveIn, bio } }) => 
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  services: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-});
 
 export default HelperDetails;

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AVAILABILITY_PRESETS } from '../../../constants/availability';
 import { SPACING } from '../../../constants/theme';
 import { expandGroups } from '../../../utils/schedule';
 import Chip from '../../ui/chip';
+import WrappingRow from '../../ui/wrapping-row';
 
 const serializeIntervals = (intervals) =>
   intervals
@@ -16,7 +17,7 @@ const AvailabilityPresets = ({ intervals, onChange }) => {
   const { t } = useTranslation();
 
   return (
-    <View style={styles.chips}>
+    <WrappingRow style={styles.chips}>
       {Object.entries(AVAILABILITY_PRESETS).map(([name, group]) => {
         const presetIntervals = expandGroups([group]);
         const isSelected = serializeIntervals(presetIntervals) === serializeIntervals(intervals);
@@ -30,12 +31,12 @@ const AvailabilityPresets = ({ intervals, onChange }) => {
           />
         );
       })}
-    </View>
+    </WrappingRow>
   );
 };
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  chips: { rowGap: SPACING.sm },
   chip: { flexGrow: 1, minWidth: '47%', paddingHorizontal: SPACING.sm },
 });
 
