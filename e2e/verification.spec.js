@@ -1,3 +1,5 @@
+import { createReadStream } from 'node:fs';
+
 import { createIdNumber, createPhoneNumber } from './support/api';
 import { findEnglishWords } from './support/english-text';
 import { expect, test } from './support/fixtures';
@@ -9,6 +11,7 @@ import { roundUpToMinute, splitTimestamp } from '../mobile/utils/calendar';
 
 // Far from the posts of other tests, whose notes are in English.
 const REMOTE_AREA = { areaName: 'Gondar', lat: 12.6, lng: 37.465 };
+const PASS_STATEMENT = "UPDATE verifications SET result = 'pass' WHERE user_id = $1";
 const DISPLAY_NAMES_QUERY =
   'SELECT display_name FROM family_profiles UNION SELECT display_name FROM helper_profiles';
 
@@ -20,6 +23,13 @@ const fetchStatus = (api, user) => api.call(user, 'GET', '/verification/status')
 const failAttempt = async (api, user) => {
   await api.submitVerification(user, createIdNumber('0001'));
   await expect.poll(() => fetchStatus(api, user)).toMatchObject({ result: 'fail' });
+};
+
+const createPairWithPendingHelper = async (api) => {
+  const { family, helper } = await createMatchingPair(api, { isVerified: false });
+  await api.submitVerification(helper, createIdNumber('0003'));
+  await expect.poll(() => fetchStatus(api, helper)).toMatchObject({ isAwaitingModerator: true });
+  return { family, helper };
 };
 
 /** Takes a new helper from the introduction to the summary of a submission with `idNumber`. */
@@ -91,16 +101,14 @@ test('acceptance check 2: a pass shows the badge and enables Connect without a r
   openApp,
   t,
 }) => {
-  const { helper } = await createMatchingPair(api, { isVerified: false });
-  await api.submitVerification(helper, createIdNumber('0003'));
-  await expect.poll(() => fetchStatus(api, helper)).toMatchObject({ isAwaitingModerator: true });
+  const { helper } = await createPairWithPendingHelper(api);
   const page = await openApp(helper);
   const steps = createVerificationSteps(page, t);
   await expect(page.getByText(t('verification.banner.pending.title'))).toBeVisible();
   await getMatchCards(page).first().click();
   await expect(getConnectButton(page, t)).toBeDisabled();
 
-  await sql("UPDATE verifications SET result = 'pass' WHERE user_id = $1", [helper.id]);
+  await sql(PASS_STATEMENT, [helper.id]);
 
   await expect(getConnectButton(page, t)).toBeEnabled();
   await steps.pressButton('ui.back');
@@ -132,6 +140,29 @@ test('acceptance check 3: a fourth attempt is blocked, with the next allowed tim
   await expect(api.submitVerification(helper, createIdNumber())).rejects.toThrow(
     /429.*verification_attempt_limit/,
   );
+});
+
+test("a pass loads other people's photos on the open screen", async ({
+  api,
+  request,
+  sql,
+  openApp,
+  t,
+}) => {
+  const { family, helper } = await createPairWithPendingHelper(api);
+  await request.put(`${process.env.E2E_API_URL}/me/photo`, {
+    headers: { Authorization: `Bearer ${family.token}` },
+    multipart: { photo: createReadStream(require.resolve('../mobile/assets/icon.png')) },
+    failOnStatusCode: true,
+  });
+  const page = await openApp(helper);
+  await getMatchCards(page).first().click();
+  await expect(getConnectButton(page, t)).toBeDisabled();
+  const photoResponse = page.waitForResponse(new RegExp(`/users/${family.id}/photo`));
+
+  await sql(PASS_STATEMENT, [helper.id]);
+
+  expect((await photoResponse).status()).toBe(200);
 });
 
 test("the issuer's code is accepted after a restart", async ({ api, openApp, t }) => {

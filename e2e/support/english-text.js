@@ -32,7 +32,9 @@ const readPageText = (page) =>
 export const findEnglishWords = async (page, { language, userText }) => {
   const englishWords = new Set(listTranslatedWords(en));
   const translatedWords = new Set(listTranslatedWords(TRANSLATIONS[language]));
-  const exemptWords = new Set([...NEUTRAL_WORDS, ...splitLatinWords(userText)]);
+  // Afaan Oromoo spells some towns as English does.
+  const areaWords = listTranslatedWords(TRANSLATIONS[language].areas);
+  const exemptWords = new Set([...NEUTRAL_WORDS, ...areaWords, ...splitLatinWords(userText)]);
 
   return [...new Set(splitLatinWords(await readPageText(page)))].filter(
     (word) => !exemptWords.has(word) && (englishWords.has(word) || !translatedWords.has(word)),
