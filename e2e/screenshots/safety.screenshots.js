@@ -47,7 +47,7 @@ test('report and block', async ({ api, openAccount, captureState, t }) => {
 
   await app.selectOption(t('safety.reasons.fraud.title'));
   await app.page.getByRole('textbox', { name: t('safety.report.details') }).fill(DETAILS);
-  await captureState(app, 'safety.emergency.more', '07-report-filled');
+  await captureState(app, 'safety.emergency.title', '07-report-filled');
 
   await app.pressButton('safety.report.submit');
   await captureState(app, 'safety.sent.title', '08-report-sent');

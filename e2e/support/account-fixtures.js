@@ -12,7 +12,7 @@ export const accountScreenshotFixtures = {
   /** `captureState(app, key, name)` captures the page once the text of `key` is in view. */
   captureState: ({ capture }, provide) =>
     provide(async (app, key, name) => {
-      await app.getMessage(key).scrollIntoViewIfNeeded();
-      await capture(app.page, name);
+      await app.getMessage(key).waitFor();
+      await capture(app.page, name, app.getMessage(key));
     }),
 };

@@ -20,11 +20,14 @@ export const test = baseTest.extend({
     { scope: 'worker', timeout: 300_000 },
   ],
 
-  /** `capture(page, name)` saves the page's current state in every size and colour scheme. */
+  /**
+   * `capture(page, name, locator)` saves the page's current state in every size and colour scheme.
+   * The optional `locator` is scrolled into view at each size.
+   */
   capture: async ({ language, updatedDirectories }, provide, testInfo) => {
     const area = path.basename(testInfo.file, '.screenshots.js');
 
-    await provide(async (page, name) => {
+    await provide(async (page, name, locator) => {
       const initialViewport = page.viewportSize();
       for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
@@ -33,6 +36,7 @@ export const test = baseTest.extend({
           const directory = path.join(OUTPUT_DIRECTORY, area, variant);
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(LAYOUT_DELAY_MS);
+          await locator?.scrollIntoViewIfNeeded();
           await page.screenshot({ path: path.join(directory, `${name}.png`) });
           updatedDirectories.add(directory);
         }
