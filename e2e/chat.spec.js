@@ -114,6 +114,28 @@ test.describe('a long history', () => {
     await expect(helperApp.getButton('chat.history.loadEarlier')).toBeHidden();
   });
 
+  test('keeps its last message in view when the list shrinks', async () => {
+    await helperApp.page.setViewportSize({ width: 390, height: 500 });
+
+    await expect(helperApp.getText('Message 120')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('keeps its position when a message arrives while it is scrolled up', async ({
+    openApp,
+    t,
+  }) => {
+    const familyApp = createChatPage(await openApp(family), t);
+    await familyApp.openChat(helper);
+    await scrollToFirstMessage();
+
+    await familyApp.sendMessage('Selam');
+    await expect(
+      familyApp.getText('Selam').locator('..').getByLabel(t('chat.status.read')),
+    ).toBeVisible();
+
+    await expect(helperApp.getText('Message 1')).toBeInViewport();
+  });
+
   test('scrolls to a message that the user sends', async () => {
     await scrollToFirstMessage();
 

@@ -17,7 +17,9 @@ test('acceptance check 7: numbers appear only after both users share', async ({ 
   await familyApp.openChat(helper);
 
   await helperApp.sharePhone();
-  await expect(helperApp.getText(t('chat.phone.sharedByMe.title'))).toBeVisible();
+  await expect(
+    helperApp.getText(t('chat.phone.sharedByMe.title', { name: family.displayName })),
+  ).toBeVisible();
   await expect(
     familyApp.getText(t('chat.phone.sharedByOther.title', { name: helper.displayName })),
   ).toBeVisible();

@@ -76,7 +76,9 @@ test('sharing first', async ({ capture, sql, t }) => {
   await capture(app.page, 'phone-2-confirmation');
 
   await app.getButton('chat.phone.confirm.submit').click();
-  await expect(app.getText(t('chat.phone.sharedByMe.title'))).toBeVisible();
+  await expect(
+    app.getText(t('chat.phone.sharedByMe.title', { name: family.displayName })),
+  ).toBeVisible();
   await capture(app.page, 'phone-3-shared-by-me');
 });
 

@@ -22,7 +22,12 @@ const ChatHeader = ({ connection, onBack }) => {
     <View style={[styles.header, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <Header onBack={onBack} right={connection && <ConnectionMenu connection={connection} />}>
         {connection && (
-          <ProfileLink connection={connection} avatarSize={42} nameVariant="body">
+          <ProfileLink
+            connection={connection}
+            avatarSize={40}
+            nameVariant="body"
+            style={styles.profile}
+          >
             {isOnline && !isSocketReady ? (
               <Text variant="secondary">{t('chat.connecting')}</Text>
             ) : (
@@ -37,6 +42,8 @@ const ChatHeader = ({ connection, onBack }) => {
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1, paddingVertical: SPACING.xs },
+  // Uses the padding of the icon buttons, so that the Afaan Oromoo badge fits at 320 points.
+  profile: { gap: 10, marginLeft: -SPACING.xs, marginRight: -SPACING.md },
 });
 
 export default ChatHeader;

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import ChatNotices from './chat-notices';
 import ChatSkeleton from './chat-skeleton';
 import EmptyChat from './empty-chat';
 import MessageList from './message-list';
+import PhonePanel from './phone-panel';
+import SafetyTipBanner from './safety-tip-banner';
 import { SPACING } from '../../constants/theme';
 import { useMessageHistory, useOutboxMessages } from '../../hooks/use-messages';
 import { useReadReceipts } from '../../hooks/use-read-receipts';
@@ -27,7 +28,10 @@ const Conversation = ({ connection }) => {
 
   return (
     <>
-      <ChatNotices connection={connection} />
+      <PhonePanel connection={connection} style={styles.phonePanel} />
+      {connection.isChatOpen && historyQuery.data && (
+        <SafetyTipBanner connectionId={connection.id} style={styles.tip} />
+      )}
       {rows.length > 0 ? (
         <MessageList connection={connection} history={history} rows={rows} />
       ) : (
@@ -42,6 +46,8 @@ const Conversation = ({ connection }) => {
 };
 
 const styles = StyleSheet.create({
+  phonePanel: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  tip: { marginBottom: SPACING.sm, marginHorizontal: SPACING.lg },
   placeholder: { flexGrow: 1, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg },
 });
 

@@ -1,35 +1,53 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsChatCompact } from './use-is-chat-compact';
 import { SPACING } from '../../constants/theme';
 import { useMe } from '../../hooks/use-me';
 import { appendToDraft } from '../../stores/chat-store';
 import Chip from '../ui/chip';
 import EmptyState from '../ui/empty-state';
+import Text from '../ui/text';
 
-const FirstMessagePrompt = ({ connectionId }) => {
+const Suggestions = ({ connectionId }) => {
   const { t } = useTranslation();
   const { data: me } = useMe();
-  const suggestions = [
+  const texts = [
     t(`chat.suggestions.${me.role}.greeting`),
     t(`chat.suggestions.${me.role}.question`),
     t('chat.suggestions.meeting'),
   ];
 
   return (
-    <EmptyState
-      compact
-      illustration="emptyChat"
-      title={t('chat.empty.title')}
-      message={t('chat.empty.message')}
-      style={styles.prompt}
-    >
-      <View style={styles.suggestions}>
-        {suggestions.map((text) => (
-          <Chip key={text} label={text} onPress={() => appendToDraft(connectionId, text)} />
-        ))}
-      </View>
-    </EmptyState>
+    <View style={styles.suggestions}>
+      {texts.map((text) => (
+        <Chip key={text} label={text} onPress={() => appendToDraft(connectionId, text)} />
+      ))}
+    </View>
+  );
+};
+
+const FirstMessagePrompt = ({ connectionId }) => {
+  const { t } = useTranslation();
+  const isCompact = useIsChatCompact();
+
+  return (
+    <View style={styles.prompt}>
+      {isCompact ? (
+        <Text role="heading" weight="semibold" align="center">
+          {t('chat.empty.title')}
+        </Text>
+      ) : (
+        <EmptyState
+          compact
+          illustration="emptyChat"
+          title={t('chat.empty.title')}
+          message={t('chat.empty.message')}
+          style={styles.introduction}
+        />
+      )}
+      <Suggestions connectionId={connectionId} />
+    </View>
   );
 };
 
@@ -53,7 +71,8 @@ const EmptyChat = ({ connection }) => {
 };
 
 const styles = StyleSheet.create({
-  prompt: { flexGrow: 1, paddingVertical: 0 },
+  prompt: { flexGrow: 1, gap: SPACING.sm, justifyContent: 'center' },
+  introduction: { paddingVertical: SPACING.sm },
   suggestions: { alignItems: 'center', gap: SPACING.sm },
 });
 

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import MessageRow from './message-row';
+import { useEndAnchor } from './use-end-anchor';
 import { SPACING } from '../../constants/theme';
 import { useEarlierMessages } from '../../hooks/use-messages';
 import { useTheme } from '../../hooks/use-theme';
@@ -14,26 +15,22 @@ import Button from '../ui/button';
 import IconButton from '../ui/icon-button';
 
 // An inverted list would put the scrollbar on the left on Android.
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const START_AT_BOTTOM = { startRenderingFromBottom: true };
 
 const getRowKey = (row) => row.key;
-
-const isScreenAboveEnd = ({ contentOffset, contentSize, layoutMeasurement }) =>
-  contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
 
 const MessageList = ({ connection, history, rows }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const listRef = useRef(null);
-  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const { listProps, isFarFromEnd, scrollToEnd } = useEndAnchor();
   const earlierMessages = useEarlierMessages(connection.id);
   const isHistoryComplete = !hasEarlierMessages(history);
   const lastQueuedAt = rows.at(-1).message.queuedAt;
 
   // The list follows new messages only near its end, but the user must see what they just sent.
   useEffect(() => {
-    if (lastQueuedAt) listRef.current.scrollToEnd({ animated: true });
-  }, [lastQueuedAt]);
+    if (lastQueuedAt) scrollToEnd();
+  }, [lastQueuedAt, scrollToEnd]);
 
   const loadEarlierMessages = () => {
     if (!isHistoryComplete && !earlierMessages.isPending) earlierMessages.mutate();
@@ -66,21 +63,20 @@ const MessageList = ({ connection, history, rows }) => {
   return (
     <View style={styles.container}>
       <FlashList
-        ref={listRef}
+        {...listProps}
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={START_AT_BOTTOM}
         onStartReached={loadEarlierMessages}
-        onScroll={(event) => setIsScrolledUp(isScreenAboveEnd(event.nativeEvent))}
         keyboardShouldPersistTaps="handled"
       />
-      {isScrolledUp && (
+      {isFarFromEnd && (
         <IconButton
           icon="arrow-down"
           label={t('chat.history.scrollToLatest')}
-          onPress={() => listRef.current.scrollToEnd({ animated: true })}
+          onPress={scrollToEnd}
           style={[styles.scrollButton, { backgroundColor: colors.surfaceRaised }]}
         />
       )}

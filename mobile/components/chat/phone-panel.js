@@ -1,20 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import HiddenPhone from './hidden-phone';
 import RevealedPhone from './revealed-phone';
 import SharePhoneSheet from './share-phone-sheet';
+import { useIsChatCompact } from './use-is-chat-compact';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { getPhoneSharingState } from '../../utils/connection';
 import { formatUserName } from '../../utils/user-name';
 
-/** `compact` reduces the panel to one row. */
-const PhonePanel = ({ connection, compact }) => {
+const PhonePanel = ({ connection, style }) => {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [hadBothSharedAtMount] = useState(
     connection.hasSharedPhone && connection.otherHasSharedPhone,
   );
+  const isCompact = useIsChatCompact();
   const isOnline = useIsOnline();
   const sharingState = getPhoneSharingState(connection, isOnline);
   if (!sharingState) return null;
@@ -22,18 +24,18 @@ const PhonePanel = ({ connection, compact }) => {
   const name = formatUserName(connection.otherUser, t);
 
   return (
-    <>
+    <View style={style}>
       {sharingState === 'revealed' ? (
         <RevealedPhone
           phone={connection.otherPhone}
-          compact={compact}
+          compact={isCompact}
           isNew={!hadBothSharedAtMount}
         />
       ) : (
         <HiddenPhone
           sharingState={sharingState}
           name={name}
-          compact={compact}
+          compact={isCompact}
           onShare={connection.hasSharedPhone ? undefined : () => setIsSheetVisible(true)}
         />
       )}
@@ -43,7 +45,7 @@ const PhonePanel = ({ connection, compact }) => {
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       />
-    </>
+    </View>
   );
 };
 

@@ -8,6 +8,7 @@ import ReviewButton from './review-button';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOutboxMessages } from '../../hooks/use-messages';
+import { getToday, splitTimestamp } from '../../utils/calendar';
 import { getMessageTimestamp } from '../../utils/chat-rows';
 import { formatPostTitle } from '../../utils/post-title';
 import { formatUserName } from '../../utils/user-name';
@@ -21,10 +22,11 @@ import Text from '../ui/text';
 const ChatCard = ({ connection }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { formatRelativeTime } = useFormatters();
+  const { formatRelativeTime, formatTimestampTime } = useFormatters();
   const { id: connectionId, otherUser, post } = connection;
   const lastMessage = useOutboxMessages(connectionId).at(-1) ?? connection.lastMessage;
   const lastActivityAt = lastMessage ? getMessageTimestamp(lastMessage) : connection.respondedAt;
+  const wasActiveToday = splitTimestamp(lastActivityAt).date === getToday();
   const isEnded = connection.state === 'ended';
 
   return (
@@ -39,7 +41,9 @@ const ChatCard = ({ connection }) => {
               </Text>
               {!isEnded && (
                 <Text variant="caption" numberOfLines={1} style={styles.time}>
-                  {formatRelativeTime(lastActivityAt)}
+                  {wasActiveToday
+                    ? formatTimestampTime(lastActivityAt)
+                    : formatRelativeTime(lastActivityAt)}
                 </Text>
               )}
             </View>

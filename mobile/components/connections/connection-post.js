@@ -12,6 +12,8 @@ import IconTile from '../ui/icon-tile';
 import Pressable from '../ui/pressable';
 import Text from '../ui/text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The post that `connection` is about. A helper can open it for as long as it is listed. */
 const ConnectionPost = ({ connection, background = 'background' }) => {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ const ConnectionPost = ({ connection, background = 'background' }) => {
   const canOpenPost = otherUser.role === 'family' && isProfileVisible && post.state === 'open';
   const Container = canOpenPost ? Pressable : View;
   const details = [formatWageRange(post.budgetMin, post.budgetMax), formatAreaName(post.areaName)];
-  if (distanceKm !== null) details.push(formatDistance(distanceKm));
+  if (distanceKm !== null) details.push(formatDistance(distanceKm).replaceAll(' ', NO_BREAK_SPACE));
 
   return (
     <Container

@@ -10,7 +10,7 @@ import Pressable from '../ui/pressable';
 import Text from '../ui/text';
 
 /** The photo and name of the other user of `connection`, above a line of `children`. */
-const ProfileLink = ({ connection, avatarSize, nameVariant, children }) => {
+const ProfileLink = ({ connection, avatarSize, nameVariant, nameStyle, style, children }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
 
@@ -18,11 +18,11 @@ const ProfileLink = ({ connection, avatarSize, nameVariant, children }) => {
     <Pressable
       disabled={!connection.isProfileVisible}
       onPress={() => navigate('ProfileDetail', getProfileParams(connection))}
-      style={styles.link}
+      style={[styles.link, style]}
     >
       <UserAvatar user={connection.otherUser} size={avatarSize} />
       <View style={styles.labels}>
-        <Text variant={nameVariant} weight="semibold" numberOfLines={1}>
+        <Text variant={nameVariant} weight="semibold" numberOfLines={1} style={nameStyle}>
           {formatUserName(connection.otherUser, t)}
         </Text>
         <View style={styles.details}>{children}</View>
@@ -32,7 +32,7 @@ const ProfileLink = ({ connection, avatarSize, nameVariant, children }) => {
 };
 
 const styles = StyleSheet.create({
-  link: { alignItems: 'center', flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: SPACING.md },
+  link: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   labels: { flex: 1, gap: 2 },
   details: {
     alignItems: 'center',

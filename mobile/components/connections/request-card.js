@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import ConnectionMenu from './connection-menu';
 import ConnectionPost from './connection-post';
@@ -30,13 +30,16 @@ const RequestCard = ({ connection }) => {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <ProfileLink connection={connection} avatarSize={52} nameVariant="heading">
-          {otherUser.isVerified && <VerifiedBadge />}
-          <RatingSummary average={otherUser.ratingAvg} count={otherUser.ratingCount} />
-        </ProfileLink>
-        <ConnectionMenu connection={connection} color="textTertiary" style={styles.menu} />
-      </View>
+      <ProfileLink
+        connection={connection}
+        avatarSize={52}
+        nameVariant="heading"
+        nameStyle={styles.name}
+      >
+        {otherUser.isVerified && <VerifiedBadge />}
+        <RatingSummary average={otherUser.ratingAvg} count={otherUser.ratingCount} />
+      </ProfileLink>
+      <ConnectionMenu connection={connection} color="textTertiary" style={styles.menu} />
       <ConnectionPost connection={connection} />
       <RequestActions
         connection={connection}
@@ -59,8 +62,8 @@ const RequestCard = ({ connection }) => {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.md },
-  header: { alignItems: 'flex-start', flexDirection: 'row' },
-  menu: { marginRight: -SPACING.md },
+  name: { marginRight: SPACING.xxl },
+  menu: { position: 'absolute', right: 0, top: SPACING.xs },
 });
 
 export default RequestCard;

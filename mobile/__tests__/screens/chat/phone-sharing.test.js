@@ -56,7 +56,7 @@ beforeEach(() => {
 
 it.each([
   ['Phone numbers are hidden', {}],
-  ['You shared your number', { hasSharedPhone: true }],
+  ['Waiting for Hanna T.', { hasSharedPhone: true }],
   ['Hanna T. is ready to share', { otherHasSharedPhone: true }],
   ['Numbers are hidden again', createSharedConnection({ state: 'ended' })],
 ])('shows the state "%s"', async (expectedTitle, fields) => {

@@ -83,8 +83,9 @@ describe('Incoming', () => {
     mockLists({ incoming: [createRequest()] });
 
     await emitFrame({ type: 'connection.updated', connection: createRequest() });
+    await waitForRequests();
 
-    expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
   });
 
   it('counts a request that arrives live', async () => {
@@ -154,8 +155,9 @@ it('shows the days left on the Sent tab', async () => {
   const { user } = await renderView('active', { sent: [createRequest({ isRequester: true })] });
 
   await user.press(screen.getByRole('tab', { name: 'Sent' }));
+  await waitForRequests();
 
-  expect(await screen.findByText('13 days left for an answer')).toBeOnTheScreen();
+  expect(screen.getByText('13 days left for an answer')).toBeOnTheScreen();
 });
 
 describe('Active', () => {
@@ -165,8 +167,9 @@ describe('Active', () => {
     mockLists({ active: [createConnection({ lastMessage: message, unreadCount: 2 })] });
 
     await emitFrame({ type: 'message.new', message });
+    await waitForRequests();
 
-    expect(await screen.findByText('Can we meet?')).toBeOnTheScreen();
+    expect(screen.getByText('Can we meet?')).toBeOnTheScreen();
     expect(screen.getByLabelText('Unread messages: 2')).toBeOnTheScreen();
   });
 

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsKeyboardOpen } from './use-is-chat-compact';
+import { useMe } from '../../hooks/use-me';
+import { dismissTip, useChatStore } from '../../stores/chat-store';
+import Banner from '../ui/banner';
+
+const SafetyTipBanner = ({ connectionId, style }) => {
+  const { t } = useTranslation();
+  const { data: me } = useMe();
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const isDismissed = useChatStore((state) => state.dismissedTips[connectionId]);
+  if (isDismissed || isKeyboardOpen) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      icon="bulb"
+      message={t(`chat.safetyTip.${me.role}`)}
+      onDismiss={() => dismissTip(connectionId)}
+      style={style}
+    />
+  );
+};
+
+export default SafetyTipBanner;
