@@ -5,9 +5,9 @@ from uuid import UUID
 
 import pytest
 
-from tests.privacy.operations import list_operations
 from tests.privacy.route_walk import RouteWalk
 from tests.privacy.scenario import VIEWERS, open_scenario
+from tests.support.operations import list_operations
 from wabi.connections.models import ConnectionState
 from wabi.resources import RequestSession
 from wabi.users.models import User

@@ -44,9 +44,9 @@ class Operation:
         path_values, query, body = (
             self._choose_values(fields, known_values)
             for fields in (
-                self._list_parameters("path"),
-                self._list_parameters("query"),
-                self._list_body_fields(),
+                self.list_parameters("path"),
+                self.list_parameters("query"),
+                self.list_body_fields(),
             )
         )
         request = {
@@ -54,21 +54,21 @@ class Operation:
             "url": self.path.format(**path_values),
             "params": to_jsonable_python(query | self.enum_query),
         }
-        files = {name: body.pop(name) for name in list(body) if body[name] is IMAGE_FILE}
+        files = {name: body.pop(name) for name in list(body) if isinstance(body[name], tuple)}
         if files:
             return request | {"files": files, "data": body}
-        return request | {"json": to_jsonable_python(body) if self._get_content() else None}
+        return request | {"json": to_jsonable_python(body) if self.get_content() else None}
 
-    def _get_content(self):
+    def get_content(self):
         return self.definition.get("requestBody", {}).get("content", {})
 
-    def _list_parameters(self, location):
+    def list_parameters(self, location):
         for parameter in self.definition.get("parameters", []):
             if parameter["in"] == location:
                 yield parameter["name"], parameter["schema"], parameter["required"]
 
-    def _list_body_fields(self):
-        for content in self._get_content().values():
+    def list_body_fields(self):
+        for content in self.get_content().values():
             for reference in content["schema"].get("anyOf", [content["schema"]]):
                 schema = resolve_reference(reference, self.schemas)
                 for name, field_schema in schema["properties"].items():
