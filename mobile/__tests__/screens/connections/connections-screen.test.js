@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import ConnectionsScreen from '../../../screens/connections/connections-screen';
 import {
@@ -152,9 +152,10 @@ it.each([
 });
 
 it('shows the days left on the Sent tab', async () => {
-  const { user } = await renderView('active', { sent: [createRequest({ isRequester: true })] });
+  await renderView('active', { sent: [createRequest({ isRequester: true })] });
 
-  await user.press(screen.getByRole('tab', { name: 'Sent' }));
+  // user.press would wait outside act() while the new FlashList finishes its first layout.
+  fireEvent.press(screen.getByRole('tab', { name: 'Sent' }));
   await waitForRequests();
 
   expect(screen.getByText('13 days left for an answer')).toBeOnTheScreen();
