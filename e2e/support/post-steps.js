@@ -15,13 +15,9 @@ export const openPostMenu = async (page, t) => {
   await page.getByRole('button', { name }).first().click();
 };
 
-export const openPostConfirmation = async (page, t, action) => {
+export const runPostAction = async (page, t, action) => {
   await openPostMenu(page, t);
   await pressButton(page, t(`posts.actions.${action}.label`));
-};
-
-export const runPostAction = async (page, t, action) => {
-  await openPostConfirmation(page, t, action);
   await page
     .getByRole('dialog')
     .filter({ hasText: t(`posts.actions.${action}.title`) })

@@ -10,6 +10,12 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 // Transitions and list measurement run in JavaScript, so the browser has no event for their end.
 const LAYOUT_DELAY_MS = 400;
 
+const FONT_SCALE = process.env.FONT_SCALE;
+// A browser has no system font size. This enlarges text, but not icons or text inside a graphic.
+const FONT_SCALE_STYLE = `
+  div[dir="auto"]:not([style*="Ionicons" i], [role="img"] *), input, textarea { zoom: ${FONT_SCALE} }
+`;
+
 export const test = baseTest.extend({
   updatedDirectories: [
     async ({ browser }, provide) => {
@@ -28,11 +34,14 @@ export const test = baseTest.extend({
     const area = path.basename(testInfo.file, '.screenshots.js');
 
     await provide(async (page, name, locator) => {
+      if (FONT_SCALE) await page.addStyleTag({ content: FONT_SCALE_STYLE });
       const initialViewport = page.viewportSize();
       for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
         for (const colorScheme of COLOR_SCHEMES) {
-          const variant = `${language}-${colorScheme}-${viewport.width}`;
+          const variant = [language, colorScheme, viewport.width, FONT_SCALE]
+            .filter(Boolean)
+            .join('-');
           const directory = path.join(OUTPUT_DIRECTORY, area, variant);
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(LAYOUT_DELAY_MS);

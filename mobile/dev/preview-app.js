@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 import App from '../App';
 import { fetchSignInCode, signInWithoutCode } from './dev-api';
@@ -44,10 +44,12 @@ const postSignInCode = async (response) => {
   return response;
 };
 
+const subscribeToColorScheme = (listener) => Appearance.addChangeListener(listener).remove;
+
 const PreviewApp = () => {
   const [isReady, setIsReady] = useState(false);
-  // react-native-web's hook resubscribes on each render, so nested uses of it can miss a change.
-  const colorScheme = useColorScheme();
+  // react-native-web's useColorScheme resubscribes on each render, so it can miss a change.
+  const colorScheme = useSyncExternalStore(subscribeToColorScheme, Appearance.getColorScheme);
 
   useEffect(() => {
     const interceptorId = apiClient.interceptors.response.use(postSignInCode);
