@@ -1,5 +1,5 @@
 import { REJECTIONS } from '../../mobile/constants/verification';
-import { createIdNumber } from '../support/api';
+import { createIdNumber, createPhoneNumber } from '../support/api';
 import { getMatchCards } from '../support/post-steps';
 import { expect, test } from '../support/screenshot-fixtures';
 import { createVerificationSteps } from '../support/verification-steps';
@@ -33,6 +33,22 @@ const overrideStatus = async (page, fields) => {
   });
   await reconnectPage(page);
 };
+
+test('without a status', async ({ openApp, capture, t }) => {
+  const page = await openApp({ phone: createPhoneNumber() });
+  const steps = createVerificationSteps(page, t);
+  const heldRoutes = [];
+  await page.route(STATUS_URL, (route) => heldRoutes.push(route));
+  await page.getByRole('radio', { name: t('auth.role.helper.title') }).click();
+  await steps.pressButton('auth.role.helper.submit');
+  await steps.expectHeading('verification.title');
+  await capture(page, '9-status-loading');
+
+  await page.route(STATUS_URL, (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await steps.expectHeading('ui.error.title');
+  await capture(page, '9-status-error');
+});
 
 test('introduction', async ({ api, openApp, capture, t }) => {
   const { page, steps } = await openVerification({ api, openApp, t });
@@ -87,6 +103,15 @@ test('identity', async ({ api, openApp, capture, t }) => {
   await steps.pressButton('common.continue');
   await steps.expectHeading('verification.camera.blocked.title');
   await capture(page, '3-camera-denied');
+});
+
+test('camera failure', async ({ api, openApp, capture, t }) => {
+  const { page, steps } = await openVerification({ api, openApp, t }, { unavailable: 'camera' });
+  await steps.giveConsent();
+  await steps.fillIdentity(createIdNumber());
+  await steps.pressButton('common.continue');
+  await steps.expectHeading('verification.camera.failed.title');
+  await capture(page, '3-camera-failed');
 });
 
 test('photos', async ({ api, openApp, capture, t }) => {

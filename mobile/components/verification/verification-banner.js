@@ -12,7 +12,7 @@ const APPEARANCES = {
   rejected: { tone: 'danger', icon: 'alert-circle' },
 };
 
-const StatusBanner = ({ userState, style }) => {
+const StatusBanner = ({ userState }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: status } = useVerificationStatus();
@@ -24,16 +24,15 @@ const StatusBanner = ({ userState, style }) => {
       title={t(`verification.banner.${state}.title`)}
       message={t(`verification.banner.${state}.message`)}
       onPress={() => navigation.navigate('Verification')}
-      style={style}
     />
   );
 };
 
-const VerificationBanner = ({ style }) => {
+const VerificationBanner = () => {
   const { verification } = useMe().data;
   if (verification === 'verified') return null;
 
-  return <StatusBanner userState={verification} style={style} />;
+  return <StatusBanner userState={verification} />;
 };
 
 export default VerificationBanner;
