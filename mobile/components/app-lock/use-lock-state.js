@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useRef, useState } from 'react';
 
+import { useAppStateChange } from '../../hooks/use-app-state-change';
 import { usePlatform } from '../../platform/platform-context';
 
 // Long enough to take and crop a photo. After it, the phone may have changed hands.
@@ -18,23 +18,16 @@ export const useLockState = (isEnabled) => {
   const [isLocked, setIsLocked] = useState(isEnabled);
   const promptStartTimeRef = useRef(null);
 
-  useEffect(() => {
-    if (!isEnabled) return undefined;
-
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') {
-        if (systemPrompt.isOpen()) promptStartTimeRef.current ??= Date.now();
-        else setIsLocked(true);
-      } else if (appState === 'active' && promptStartTimeRef.current !== null) {
-        if (hasTimedOut(Date.now() - promptStartTimeRef.current)) setIsLocked(true);
-        promptStartTimeRef.current = null;
-      }
-    });
-    return () => {
-      subscription.remove();
+  useAppStateChange((appState) => {
+    if (appState === 'background' && isEnabled) {
+      if (systemPrompt.isOpen()) promptStartTimeRef.current ??= Date.now();
+      else setIsLocked(true);
+    }
+    if (appState === 'active' && promptStartTimeRef.current !== null) {
+      if (isEnabled && hasTimedOut(Date.now() - promptStartTimeRef.current)) setIsLocked(true);
       promptStartTimeRef.current = null;
-    };
-  }, [isEnabled, systemPrompt]);
+    }
+  });
 
   const unlockApp = () => {
     // The result of a slow passcode entry can arrive before `active`, which must not lock again.

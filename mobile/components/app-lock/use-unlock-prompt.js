@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { useAuthenticate } from './use-authenticate';
+import { useAppStateChange } from '../../hooks/use-app-state-change';
 import { usePlatform } from '../../platform/platform-context';
 import { usePreferencesStore } from '../../stores/preferences-store';
 import { showErrorToast } from '../../stores/toast-store';
@@ -13,6 +14,7 @@ export const useUnlockPrompt = (onUnlock) => {
   const { systemPrompt } = usePlatform();
   const setIsAppLockEnabled = usePreferencesStore((state) => state.setIsAppLockEnabled);
   const [hasFailed, setHasFailed] = useState(false);
+  const isPromptDueRef = useRef(true);
 
   const authenticate = useAuthenticate((result) => {
     setHasFailed(result === 'failed');
@@ -27,22 +29,18 @@ export const useUnlockPrompt = (onUnlock) => {
   const showPrompt = () => {
     if (!authenticate.isPending) authenticate.mutate();
   };
-  const showAutomaticPrompt = useEffectEvent(showPrompt);
 
-  useEffect(() => {
-    let isPromptDue = true;
-    const handleAppState = (appState) => {
-      if (appState === 'background' && !systemPrompt.isOpen()) isPromptDue = true;
-      if (appState === 'active' && isPromptDue) {
-        isPromptDue = false;
-        showAutomaticPrompt();
-      }
-    };
+  const handleAppState = (appState) => {
+    if (appState === 'background' && !systemPrompt.isOpen()) isPromptDueRef.current = true;
+    if (appState === 'active' && isPromptDueRef.current) {
+      isPromptDueRef.current = false;
+      showPrompt();
+    }
+  };
+  useAppStateChange(handleAppState);
 
-    handleAppState(AppState.currentState);
-    const subscription = AppState.addEventListener('change', handleAppState);
-    return () => subscription.remove();
-  }, [systemPrompt]);
+  const handleMount = useEffectEvent(() => handleAppState(AppState.currentState));
+  useEffect(() => handleMount(), []);
 
   return { showPrompt, hasFailed };
 };

@@ -14,6 +14,12 @@ const LockedReview = ({ user, review }) => {
 
   return (
     <>
+      <Banner
+        tone="neutral"
+        icon="lock-closed"
+        title={t('reviews.locked')}
+        message={t('errors.review_locked')}
+      />
       <Card style={styles.rating}>
         <ReviewSubject user={user} caption={formatDate(review.createdAt)} />
         <StarRow stars={review.stars} size={32} />
@@ -24,12 +30,6 @@ const LockedReview = ({ user, review }) => {
           <Text>{review.comment}</Text>
         </Card>
       ) : null}
-      <Banner
-        tone="neutral"
-        icon="lock-closed"
-        title={t('reviews.locked')}
-        message={t('errors.review_locked')}
-      />
     </>
   );
 };

@@ -6,6 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/use-formatters';
 import Avatar from '../ui/avatar';
 import Text from '../ui/text';
+import WrappingRow from '../ui/wrapping-row';
 
 const ReviewItem = ({ review, numberOfLines }) => {
   const { t } = useTranslation();
@@ -19,10 +20,10 @@ const ReviewItem = ({ review, numberOfLines }) => {
           <Text weight="semibold" numberOfLines={1}>
             {review.authorName ?? t('reviews.anonymous')}
           </Text>
-          <View style={styles.rating}>
+          <WrappingRow>
             <StarRow stars={review.stars} />
             <Text variant="caption">{formatRelativeTime(review.createdAt)}</Text>
-          </View>
+          </WrappingRow>
         </View>
       </View>
       {review.comment ? <Text numberOfLines={numberOfLines}>{review.comment}</Text> : null}
@@ -34,7 +35,6 @@ const styles = StyleSheet.create({
   review: { gap: SPACING.sm },
   author: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   labels: { flex: 1 },
-  rating: { alignItems: 'center', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
 });
 
 export default ReviewItem;

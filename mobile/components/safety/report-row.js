@@ -1,17 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { REPORT_STATE_TONES } from '../../constants/safety';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/use-formatters';
 import { formatUserName } from '../../utils/user-name';
 import Avatar from '../ui/avatar';
 import Banner from '../ui/banner';
 import Card from '../ui/card';
+import IconTile from '../ui/icon-tile';
 import ListRow from '../ui/list-row';
 import Pill from '../ui/pill';
+import Pressable from '../ui/pressable';
 import Sheet from '../ui/sheet';
 import Text from '../ui/text';
+import WrappingRow from '../ui/wrapping-row';
 
 const STATE_ICONS = { open: 'time', actioned: 'checkmark-circle', dismissed: 'archive' };
 
@@ -26,13 +30,16 @@ const ReportRow = ({ report: { subjectName, reason, details, state, createdAt } 
 
   return (
     <>
-      <ListRow
-        icon="flag"
-        title={reasonLabel}
-        subtitle={`${name}\n${formatRelativeTime(createdAt)}`}
-        trailing={<Pill tone={tone} label={stateLabel} style={styles.state} />}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      <Pressable onPress={() => setIsSheetOpen(true)} style={styles.row}>
+        <IconTile icon="flag" tone="neutral" />
+        <View style={styles.labels}>
+          <WrappingRow style={styles.titleRow}>
+            <Text weight="semibold">{reasonLabel}</Text>
+            <Pill tone={tone} label={stateLabel} />
+          </WrappingRow>
+          <Text variant="secondary">{`${name} · ${formatRelativeTime(createdAt)}`}</Text>
+        </View>
+      </Pressable>
       <Sheet visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={reasonLabel}>
         <ListRow
           leading={<Avatar name={subjectName} size={44} />}
@@ -57,7 +64,9 @@ const ReportRow = ({ report: { subjectName, reason, details, state, createdAt } 
 };
 
 const styles = StyleSheet.create({
-  state: { maxWidth: '38%' },
+  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
+  labels: { flex: 1, gap: 2 },
+  titleRow: { justifyContent: 'space-between', rowGap: 2 },
   subject: { paddingVertical: 0 },
 });
 

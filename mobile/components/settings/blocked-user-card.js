@@ -32,21 +32,20 @@ const BlockedUserCard = ({ block }) => {
 
   return (
     <>
-      <Card list>
+      <Card style={styles.card}>
         <ListRow
           leading={<Avatar name={block.displayName} size={44} />}
           title={name}
           subtitle={formatRelativeTime(block.createdAt)}
-          trailing={
-            <Button
-              compact
-              variant="secondary"
-              label={t('settings.blocked.unblock')}
-              aria-label={`${t('settings.blocked.unblock')}, ${name}`}
-              onPress={openSheet}
-              style={styles.button}
-            />
-          }
+          style={styles.user}
+        />
+        <Button
+          compact
+          variant="secondary"
+          label={t('settings.blocked.unblock')}
+          aria-label={`${t('settings.blocked.unblock')}, ${name}`}
+          onPress={openSheet}
+          style={styles.button}
         />
       </Card>
       <ConfirmSheet
@@ -66,7 +65,10 @@ const BlockedUserCard = ({ block }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '38%' },
+  card: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap' },
+  // The name takes the free width, so the button grows only when it wraps to a line of its own.
+  user: { flexBasis: 180, flexGrow: 100, paddingVertical: 0 },
+  button: { flexGrow: 1 },
 });
 
 export default BlockedUserCard;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import ClosedReview from '../../components/reviews/closed-review';
 import ReviewForm from '../../components/reviews/review-form';
+import ReviewSkeleton from '../../components/reviews/review-skeleton';
 import { useIsFormOpen } from '../../components/reviews/use-is-form-open';
 import Button from '../../components/ui/button';
 import Header from '../../components/ui/header';
@@ -32,7 +33,7 @@ const ReviewScreen = ({ navigation, route }) => {
         )
       }
     >
-      <QueryState query={connection ? statusQuery : connectionQuery}>
+      <QueryState query={connection ? statusQuery : connectionQuery} skeleton={<ReviewSkeleton />}>
         {() => <ClosedReview user={connection.otherUser} status={status} />}
       </QueryState>
     </Screen>

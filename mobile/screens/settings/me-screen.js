@@ -8,6 +8,7 @@ import Button from '../../components/ui/button';
 import ButtonRow from '../../components/ui/button-row';
 import Card from '../../components/ui/card';
 import Header from '../../components/ui/header';
+import IconButton from '../../components/ui/icon-button';
 import ListRow from '../../components/ui/list-row';
 import QueryRefreshControl from '../../components/ui/query-refresh-control';
 import Screen from '../../components/ui/screen';
@@ -30,13 +31,30 @@ const MeScreen = ({ navigation: { navigate } }) => {
   const query = useMe();
   const { data: me } = query;
   const isVerified = me.verification === 'verified';
+  const openSettings = () => navigate('Settings');
   useRefetchOnFocus(query);
+
+  const header = (
+    <Header
+      title={t('settings.me.title')}
+      color="onCover"
+      background="cover"
+      right={
+        <IconButton
+          icon="settings-outline"
+          color="onCover"
+          label={t('settings.title')}
+          onPress={openSettings}
+        />
+      }
+    />
+  );
 
   return (
     <Screen
       scrollable
       topColor="cover"
-      header={<Header title={t('settings.me.title')} color="onCover" background="cover" />}
+      header={header}
       refreshControl={<QueryRefreshControl query={query} />}
     >
       <ProfileIdentity profile={{ ...me.profile, isVerified }} />
@@ -80,7 +98,7 @@ const MeScreen = ({ navigation: { navigate } }) => {
           icon="settings"
           title={t('settings.title')}
           subtitle={t('settings.me.settingsSummary')}
-          onPress={() => navigate('Settings')}
+          onPress={openSettings}
         />
       </Card>
     </Screen>

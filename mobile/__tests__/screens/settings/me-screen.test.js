@@ -24,13 +24,21 @@ it.each([
   [/Preview/, { name: 'ProfileDetail', params: { userId: 'my-user-id' } }],
   [/Identity confirmed/, { name: 'Verification' }],
   [/4.5 of 5 stars · 2 reviews/, { name: 'UserReviews', params: { userId: 'my-user-id' } }],
-  [/Settings/, { name: 'Settings' }],
+  [/Language, notifications/, { name: 'Settings' }],
 ])('navigates from %s', async (name, expectedRoute) => {
   const { user } = await renderMe();
 
   await user.press(screen.getByRole('button', { name }));
 
   expect(getCurrentRoute()).toEqual(expectedRoute);
+});
+
+it('opens Settings from the header', async () => {
+  const { user } = await renderMe();
+
+  await user.press(screen.getByLabelText('Settings'));
+
+  expect(getCurrentRoute().name).toBe('Settings');
 });
 
 it('shows no badge before verification', async () => {
