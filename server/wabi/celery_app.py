@@ -45,5 +45,5 @@ def create_worker_app(settings: Settings, adapters: Adapters) -> Celery:
     for job in JOBS:
         register_job(job)
     # Periodic jobs query for due work, so the schedule needs no state file.
-    celery_app.conf.beat_scheduler = "celery.beat:Scheduler"
+    celery_app.conf.beat_scheduler = "wabi.core.broker:ReconnectingScheduler"
     return celery_app

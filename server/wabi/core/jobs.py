@@ -9,12 +9,16 @@ from functools import partial
 from typing import Any
 
 from celery import Celery
+from sqlalchemy import make_url
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wabi.core.database import build_sqlalchemy_url, run_after_commit
+from wabi.core.database import run_after_commit
 from wabi.core.settings import Settings
 
 logger = logging.getLogger(__name__)
+
+# One retry replaces a stale connection; more would delay the response during an outage.
+PUBLISH_RETRY_POLICY = {"max_retries": 1}
 
 
 @dataclass(frozen=True)
@@ -30,9 +34,16 @@ class Job:
 
 
 def create_celery_app(settings: Settings) -> Celery:
-    database_url = build_sqlalchemy_url(settings.database_url)
-    database_broker_url = f"sqla+{database_url.render_as_string(hide_password=False)}"
-    return Celery("wabi", broker=settings.celery_broker_url or database_broker_url)
+    if settings.celery_broker_url:
+        return Celery("wabi", broker=settings.celery_broker_url)
+    # kombu would read "postgresql+psycopg" as a transport name. psycopg is the default driver.
+    database_url = make_url(settings.database_url).set(drivername="postgresql")
+    return Celery(
+        "wabi",
+        broker=database_url.render_as_string(hide_password=False),
+        broker_transport="wabi.core.broker:DatabaseTransport",
+        broker_transport_options={"pool_pre_ping": True},
+    )
 
 
 class JobQueue:
@@ -50,7 +61,9 @@ class JobQueue:
 
     async def _publish_job(self, job_name: str, ids: dict[str, str]) -> None:
         try:
-            await asyncio.to_thread(self.celery_app.send_task, job_name, kwargs=ids, retry=False)
+            await asyncio.to_thread(
+                self.celery_app.send_task, job_name, kwargs=ids, retry_policy=PUBLISH_RETRY_POLICY
+            )
         except Exception:
             # The request is committed and must succeed; a periodic job finds the due work.
             logger.exception("Publishing job %s failed", job_name)
