@@ -13,7 +13,7 @@ from wabi.core.clock import get_current_time
 from wabi.posts.models import JobPost
 from wabi.profiles.fields import snap_to_grid
 from wabi.profiles.models import FamilyProfile, HelperProfile, Profile, Service
-from wabi.profiles.photos import save_photo
+from wabi.profiles.photos import encode_photo_files, save_photo
 from wabi.resources import Resources
 from wabi.users.models import Role, User
 from wabi.verification.id_numbers import compute_id_number_hash
@@ -127,8 +127,8 @@ async def _save_account(
         decided_at=user.created_at,
     )
     session.add_all([profile, verification])
-    portrait = draw_portrait(random, is_woman=person.is_woman)
-    await save_photo(session, storage=resources.storage, user=user, content=portrait)
+    photo_files = encode_photo_files(draw_portrait(random, is_woman=person.is_woman))
+    await save_photo(session, storage=resources.storage, user=user, files=photo_files)
 
 
 def _build_area(person: Person, random: Random) -> dict[str, Any]:

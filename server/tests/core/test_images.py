@@ -25,6 +25,13 @@ def test_applies_the_exif_orientation(rotated_photo_with_gps):
     assert reencode_image(rotated_photo_with_gps).size == (48, 64)
 
 
+def test_applies_the_orientation_despite_a_damaged_gps_tag(rotated_photo_with_gps):
+    rational_latitude_tag, undefined_latitude_tag = b"\0\2\0\5", b"\0\2\0\7"
+    content = rotated_photo_with_gps.replace(rational_latitude_tag, undefined_latitude_tag)
+
+    assert reencode_image(content).size == (48, 64)
+
+
 def test_removes_metadata(rotated_photo_with_gps):
     assert {"exif", "comment"}.isdisjoint(reencode_image(rotated_photo_with_gps).info)
 

@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
@@ -37,3 +38,13 @@ async def get_current_user(auth_session: CurrentAuthSession) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_current_user_id(resources: AppResources, token: BearerToken) -> UUID:
+    async with resources.database.open_transaction() as session:
+        auth_session = await authenticate_token(session, resources=resources, token=token)
+    return auth_session.user_id
+
+
+# `CurrentUser` would hold a pooled connection while a route waits for the issuer or an image.
+CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]

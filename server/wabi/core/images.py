@@ -1,8 +1,12 @@
-"""Validates uploaded images by decoding them. Both functions are CPU-bound: call in a thread."""
+"""Validates uploaded images by decoding them. That is CPU-bound: use `run_in_image_thread`."""
 
+import asyncio
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
+from typing import TypeVar
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from wabi.core.error_codes import ErrorCode
 from wabi.core.errors import ContentTooLargeError, InvalidInputError
@@ -10,6 +14,15 @@ from wabi.core.errors import ContentTooLargeError, InvalidInputError
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_IMAGE_PIXELS = 64_000_000
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+# A small file within these limits can decode to 1 GB, so a process decodes one at a time.
+IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1)
+
+ResultT = TypeVar("ResultT")
+
+
+async def run_in_image_thread(function: Callable[[], ResultT]) -> ResultT:
+    """The call waits for its turn, so the caller must not hold a database connection."""
+    return await asyncio.wrap_future(IMAGE_EXECUTOR.submit(function))
 
 
 def decode_image(content: bytes, *, field_name: str, max_side: int) -> Image.Image:
@@ -25,7 +38,8 @@ def decode_image(content: bytes, *, field_name: str, max_side: int) -> Image.Ima
         if source.width * source.height > MAX_IMAGE_PIXELS:
             raise too_large_error
         source.thumbnail((max_side, max_side))
-        image = ImageOps.exif_transpose(source).convert("RGB")
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
+        image = source.convert("RGB")
     except Image.DecompressionBombError as error:
         raise too_large_error from error
     except (OSError, SyntaxError, ValueError) as error:
@@ -34,7 +48,10 @@ def decode_image(content: bytes, *, field_name: str, max_side: int) -> Image.Ima
             f"{field_name} must be a complete JPEG, PNG or WebP image",
             field_name=field_name,
         ) from error
+    # `exif_transpose` rewrites the metadata that it finds, which fails on a damaged tag.
     image.info.clear()
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
     return image
 
 

@@ -1,6 +1,5 @@
 """Profile photos. `photo_path` is a directory with one JPEG file for each `PhotoSize`."""
 
-import asyncio
 import secrets
 from enum import StrEnum, auto
 from functools import partial
@@ -31,10 +30,20 @@ class PhotoSize(StrEnum):
     THUMBNAIL = auto()
 
 
+PhotoFiles = dict[PhotoSize, bytes]
+
+
+def encode_photo_files(content: bytes) -> PhotoFiles:
+    image = decode_image(content, field_name="photo", max_side=MAX_PHOTO_SIDE)
+    return {
+        PhotoSize.FULL: encode_jpeg(image, quality=JPEG_QUALITY),
+        PhotoSize.THUMBNAIL: _encode_thumbnail(image),
+    }
+
+
 async def save_photo(
-    session: AsyncSession, *, storage: FileStorage, user: User, content: bytes
+    session: AsyncSession, *, storage: FileStorage, user: User, files: PhotoFiles
 ) -> OwnUser:
-    files = await asyncio.to_thread(_encode_photo_files, content)
     photo_path = f"photos/{user.id}/{secrets.token_hex(4)}"
     await _replace_photo_path(session, storage=storage, user=user, photo_path=photo_path)
     for size, file_content in files.items():
@@ -73,14 +82,6 @@ async def _replace_photo_path(
 
 def _build_file_path(photo_path: str, size: PhotoSize) -> str:
     return f"{photo_path}/{size}.jpg"
-
-
-def _encode_photo_files(content: bytes) -> dict[PhotoSize, bytes]:
-    image = decode_image(content, field_name="photo", max_side=MAX_PHOTO_SIDE)
-    return {
-        PhotoSize.FULL: encode_jpeg(image, quality=JPEG_QUALITY),
-        PhotoSize.THUMBNAIL: _encode_thumbnail(image),
-    }
 
 
 def _encode_thumbnail(image: Image.Image) -> bytes:

@@ -5,11 +5,11 @@ from fastapi import APIRouter, Depends, Query, Response, UploadFile
 from fastapi.exceptions import RequestValidationError
 from pydantic import SkipValidation, ValidationError
 
-from wabi.auth.dependencies import CurrentUser
+from wabi.auth.dependencies import CurrentUser, CurrentUserId
 from wabi.core.body_limit import MAX_JSON_BYTES
-from wabi.core.images import MAX_IMAGE_BYTES
+from wabi.core.images import MAX_IMAGE_BYTES, run_in_image_thread
 from wabi.profiles import photos, service
-from wabi.profiles.photos import PhotoSize
+from wabi.profiles.photos import PhotoFiles, PhotoSize
 from wabi.profiles.schemas import FamilyProfileInput, HelperProfileInput, ProfileInput
 from wabi.resources import AppResources, RequestSession
 from wabi.users.models import Role
@@ -45,12 +45,19 @@ async def save_profile(
     return await service.save_profile(session, user=user, request=body)
 
 
+async def encode_uploaded_photo(photo: UploadFile, _caller_id: CurrentUserId) -> PhotoFiles:
+    """Runs for an authenticated caller only, and before `CurrentUser` takes a connection."""
+    return await run_in_image_thread(lambda: photos.encode_photo_files(photo.file.read()))
+
+
 @router.put("/me/photo", max_body_size=MAX_IMAGE_BYTES + MAX_JSON_BYTES)
 async def save_photo(
-    photo: UploadFile, session: RequestSession, resources: AppResources, user: CurrentUser
+    files: Annotated[PhotoFiles, Depends(encode_uploaded_photo)],
+    session: RequestSession,
+    resources: AppResources,
+    user: CurrentUser,
 ) -> OwnUser:
-    content = await photo.read()
-    return await photos.save_photo(session, storage=resources.storage, user=user, content=content)
+    return await photos.save_photo(session, storage=resources.storage, user=user, files=files)
 
 
 @router.delete("/me/photo")

@@ -1,11 +1,9 @@
 from http import HTTPStatus
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Depends, File
+from fastapi import APIRouter, File
 
-from wabi.auth.dependencies import BearerToken
-from wabi.auth.sessions import authenticate_token
+from wabi.auth.dependencies import CurrentUserId
 from wabi.core.body_limit import MAX_JSON_BYTES
 from wabi.core.images import MAX_IMAGE_BYTES
 from wabi.resources import AppResources
@@ -21,16 +19,6 @@ from wabi.verification.schemas import (
 MAX_SUBMISSION_BYTES = (2 + LIVENESS_FRAME_COUNT) * MAX_IMAGE_BYTES + MAX_JSON_BYTES
 
 router = APIRouter(prefix="/verification", tags=["verification"])
-
-
-async def get_current_user_id(resources: AppResources, token: BearerToken) -> UUID:
-    async with resources.database.open_transaction() as session:
-        auth_session = await authenticate_token(session, resources=resources, token=token)
-    return auth_session.user_id
-
-
-# `CurrentUser` would hold a pooled connection for as long as the issuer takes to answer.
-CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
 
 
 @router.post("", status_code=HTTPStatus.CREATED, max_body_size=MAX_SUBMISSION_BYTES)

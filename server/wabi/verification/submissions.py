@@ -1,10 +1,9 @@
-import asyncio
 from uuid import UUID, uuid4
 
 from fastapi import UploadFile
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wabi.core.images import decode_image, encode_jpeg
+from wabi.core.images import decode_image, encode_jpeg, run_in_image_thread
 from wabi.core.rate_limits import enforce_rate_limit
 from wabi.resources import Resources
 from wabi.verification.id_checker import SubmissionImages
@@ -29,7 +28,7 @@ async def submit_verification(
     async with resources.database.open_transaction() as session:
         await _lock_for_new_attempt(session, user_id)
 
-    images = await asyncio.to_thread(_normalize_images, submission)
+    images = await run_in_image_thread(lambda: _normalize_images(submission))
     transaction = await start_issuer_transaction(
         resources, user_id=user_id, id_number=submission.id_number
     )
