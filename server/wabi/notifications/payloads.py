@@ -16,8 +16,8 @@ PUSH_TITLES = {
 PUSH_BODIES = {
     NotificationType.CONNECTION_REQUESTED: {
         Language.AMHARIC: "አዲስ የግንኙነት ጥያቄ ደርሶዎታል።",
-        Language.OROMO: "Gaaffiin wal qunnamtii haaraan isin gaheera.",
-        Language.TIGRINYA: "ሓድሽ ናይ ርክብ ሕቶ በጺሕኩም ኣሎ።",
+        Language.OROMO: "Gaaffiin qunnamtii haaraan isin ga'eera.",
+        Language.TIGRINYA: "ሓድሽ ናይ ርክብ ሕቶ በጺሑኩም ኣሎ።",
         Language.ENGLISH: "You have a new request to connect.",
     },
     NotificationType.CONNECTION_ACCEPTED: {
@@ -28,14 +28,14 @@ PUSH_BODIES = {
     },
     NotificationType.MESSAGE_RECEIVED: {
         Language.AMHARIC: "አዲስ መልዕክት ደርሶዎታል።",
-        Language.OROMO: "Ergaan haaraan isin gaheera.",
-        Language.TIGRINYA: "ሓድሽ መልእኽቲ በጺሕኩም ኣሎ።",
+        Language.OROMO: "Ergaan haaraan isin ga'eera.",
+        Language.TIGRINYA: "ሓድሽ መልእኽቲ በጺሑኩም ኣሎ።",
         Language.ENGLISH: "You have a new message.",
     },
     NotificationType.VERIFICATION_DECIDED: {
         Language.AMHARIC: "የመታወቂያ ማረጋገጫዎ ውጤት ደርሷል።",
         Language.OROMO: "Bu'aan mirkaneessa eenyummaa keessanii qophaa'eera.",
-        Language.TIGRINYA: "ውጽኢት መረጋገጺ መንነትኩም በጺሑ ኣሎ።",
+        Language.TIGRINYA: "ውጽኢት ምርግጋጽ መንነትኩም በጺሑ ኣሎ።",
         Language.ENGLISH: "The result of your ID check is ready.",
     },
 }
