@@ -34,6 +34,34 @@ describe.each(['am', 'om', 'ti'])('the %s translation', (language) => {
   });
 });
 
+// In these languages, 0 selects the plural category `one`.
+describe.each(['am', 'ti'])('the %s plural forms', (language) => {
+  it('contain the count in _one wherever _other contains it', () => {
+    const getKeysWithCount = (suffix) =>
+      getEntries(language)
+        .filter(([key, text]) => key.endsWith(suffix) && text.includes('{{count}}'))
+        .map(([key]) => key.replace(suffix, ''));
+
+    expect(getKeysWithCount('_one')).toEqual(getKeysWithCount('_other'));
+  });
+
+  it('show 0 for zero reviews', () => {
+    expect(i18n.t('profile.detail.reviewCount', { lng: language, count: 0 })).toMatch(/^0 /);
+  });
+});
+
+describe.each(['am', 'en', 'om', 'ti'])('text in %s that names a label', (language) => {
+  it.each([
+    ['profile.schedule.partialHint', 'profile.schedule.exactTimes'],
+    ['safety.sent.steps.result', 'safety.title'],
+    ['settings.deletion.groups.kept.messages', 'common.deletedUser'],
+  ])('has %s quote %s exactly', (textKey, labelKey) => {
+    const t = i18n.getFixedT(language);
+
+    expect(t(textKey)).toContain(t(labelKey));
+  });
+});
+
 describe('the translation keys', () => {
   const areaNames = Object.keys(i18n.getResourceBundle('en', 'translation'));
   const { literalKeys, keyPrefixes } = findKeyReferences(areaNames);
@@ -54,6 +82,15 @@ describe('the translation keys', () => {
     const errorCodes = openApiDocument.components.schemas.ErrorCode.enum;
 
     expect(errorCodes.filter((code) => !keys.includes(`errors.${code}`))).toEqual([]);
+  });
+
+  it("include a title and a message for each of the server's rejection reasons", () => {
+    const reasonKeys = openApiDocument.components.schemas.RejectionReason.enum.flatMap((reason) => [
+      `verification.reasons.${reason}.title`,
+      `verification.reasons.${reason}.message`,
+    ]);
+
+    expect(reasonKeys.filter((key) => !keys.includes(key))).toEqual([]);
   });
 });
 
