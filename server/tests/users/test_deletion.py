@@ -1,12 +1,11 @@
 import asyncio
-from pathlib import Path
-from unittest.mock import patch
 
 import pytest
 
 from tests.support.images import create_image_bytes
 from tests.support.ratings import get_rating
 from tests.support.sockets import open_socket
+from tests.support.storage import list_stored_files, patch_storage_to_fail
 from tests.support.verification import MISMATCHING_ID_NUMBER, Applicant
 from wabi.chat.models import Message
 from wabi.core.models import Model
@@ -49,10 +48,6 @@ def find_tables_containing(sql, value):
         for table_name in Model.metadata.tables
         if sql.execute(query.format(table_name), [str(value)]).rowcount
     }
-
-
-def list_stored_files(settings):
-    return [path for path in Path(settings.storage_url).rglob("*") if path.is_file()]
 
 
 async def test_no_table_keeps_the_phone_number_name_or_date_of_birth(client, account, sql):
@@ -146,9 +141,10 @@ async def test_a_concurrent_upload_leaves_no_file(client, helper, settings):
     assert list_stored_files(settings) == []
 
 
-async def test_a_storage_failure_keeps_the_account_for_a_retry(client, resources, helper):
-    failing_storage = patch.object(resources.storage, "delete_path", side_effect=PermissionError)
-    with failing_storage, pytest.raises(PermissionError):
-        await client.delete("/me", headers=helper.headers)
+async def test_a_storage_outage_keeps_the_account_for_a_retry(client, helper):
+    with patch_storage_to_fail("rm"):
+        refusal = await client.delete("/me", headers=helper.headers)
 
-    assert (await client.delete("/me", headers=helper.headers)).status_code == 204
+    retry = await client.delete("/me", headers=helper.headers)
+
+    assert (refusal.status_code, retry.status_code) == (503, 204)

@@ -6,7 +6,9 @@ import pytest
 
 from tests.support.jobs import run_queued_jobs, take_queued_jobs
 from tests.support.polling import wait_until
+from tests.support.storage import patch_storage_to_fail
 from tests.support.verification import MISMATCHING_ID_NUMBER, UNREADABLE_ID_NUMBER
+from wabi.core.errors import UnavailableError
 from wabi.verification.decisions import (
     MAX_CHECK_RUNS,
     decide_verification,
@@ -158,3 +160,14 @@ async def test_submission_that_keeps_crashing_goes_to_a_moderator(
     await run_recovery()
 
     assert (await applicant.get_status())["isAwaitingModerator"]
+
+
+async def test_storage_outage_does_not_count_as_a_crash(applicant, run_recovery):
+    await applicant.submit_verification()
+    for _ in range(MAX_CHECK_RUNS):
+        with patch_storage_to_fail("cat_file"), pytest.raises(UnavailableError):
+            await run_recovery()
+
+    await run_recovery()
+
+    assert (await applicant.get_status())["result"] == "pass"

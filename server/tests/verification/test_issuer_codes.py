@@ -1,6 +1,7 @@
 import asyncio
 from collections import Counter
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 
@@ -8,6 +9,7 @@ from dev.fake_id_checker import ISSUER_CODE
 from tests.support.jobs import run_queued_jobs, take_queued_jobs
 from tests.support.verification import ISSUER_CODE_ID_NUMBER, OUTAGE_ID_NUMBER, PASSING_ID_NUMBER
 from wabi.verification.decisions import requeue_undecided_verifications
+from wabi.verification.id_checker import IssuerUnavailableError
 
 
 @pytest.fixture(autouse=True)
@@ -56,6 +58,14 @@ async def test_code_allows_five_attempts_in_parallel(applicant):
     )
 
     assert error_counts == {"wrong_code": 5, "code_attempt_limit": 3}
+
+
+async def test_outages_do_not_use_up_the_attempts_of_a_code(applicant, id_checker):
+    with patch.object(id_checker, "confirm_code", side_effect=IssuerUnavailableError):
+        for _ in range(5):
+            await applicant.confirm_code(ISSUER_CODE_ID_NUMBER, ISSUER_CODE)
+
+    assert (await applicant.confirm_code(ISSUER_CODE_ID_NUMBER, ISSUER_CODE)).status_code == 200
 
 
 async def test_new_code_has_attempts_of_its_own(applicant):

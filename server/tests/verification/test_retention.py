@@ -117,3 +117,16 @@ async def test_deleting_an_unconfirmed_submission_restores_the_last_rejection(
 
     user = await applicant.get_own_user()
     assert (user["verification"], user["rejectReason"]) == ("rejected", "face_mismatch")
+
+
+async def test_only_images_without_a_committed_row_are_deleted_as_orphans(
+    applicant, resources, sql
+):
+    await applicant.complete_attempt(MISMATCHING_ID_NUMBER)
+    expected_files = applicant.list_stored_files()
+    await applicant.submit_verification()
+    sql.execute("DELETE FROM verifications WHERE result = 'pending'")
+
+    await retention.delete_orphaned_images(resources)
+
+    assert applicant.list_stored_files() == expected_files

@@ -5,6 +5,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from tests.support.jobs import run_queued_jobs
+from tests.support.storage import patch_storage_to_fail
 from tests.support.verification import (
     BLANK_IMAGE,
     MISMATCHING_ID_NUMBER,
@@ -108,6 +109,14 @@ async def test_issuer_outage_costs_no_attempt_and_stores_nothing(applicant):
     assert (response.status_code, response.json()["error"]) == (503, "issuer_unavailable")
     assert await applicant.get_status() == INITIAL_STATUS
     assert applicant.list_stored_files() == []
+
+
+async def test_storage_outage_costs_no_attempt(applicant):
+    with patch_storage_to_fail("pipe_file"):
+        response = await applicant.submit_verification()
+
+    assert (response.status_code, response.json()["error"]) == (503, "service_unavailable")
+    assert await applicant.get_status() == INITIAL_STATUS
 
 
 async def test_submission_is_refused_while_another_is_pending(applicant):

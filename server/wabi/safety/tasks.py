@@ -10,7 +10,7 @@ from wabi.core.jobs import Job
 from wabi.resources import Resources
 from wabi.safety.models import Report, ReportState
 from wabi.safety.moderator_mailer import MailDeliveryError
-from wabi.verification.models import Verification, VerificationResult
+from wabi.verification.models import IS_PENDING, Verification
 
 logger = logging.getLogger(__name__)
 
@@ -19,8 +19,7 @@ MAX_IDS_PER_MAIL = 500
 
 async def notify_moderators(resources: Resources) -> None:
     """Mail the ids of the new rows of `moderation_queue`. The next run retries a failed mail."""
-    is_pending = Verification.result == VerificationResult.PENDING
-    needs_review = is_pending & Verification.review_requested_at.is_not(None)
+    needs_review = IS_PENDING & Verification.review_requested_at.is_not(None)
     try:
         await _mail_new_ids(resources, Report, Report.state == ReportState.OPEN)
         await _mail_new_ids(resources, Verification, needs_review)

@@ -6,15 +6,16 @@ from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wabi.connections.closing import close_connections
-from wabi.core.storage import FileStorage
 from wabi.notifications.models import PendingNotification
 from wabi.posts.models import JobPost
 from wabi.profiles.models import FamilyProfile, HelperProfile
+from wabi.resources import Resources
 from wabi.reviews.models import Review
 from wabi.safety.models import Block
 from wabi.users.guards import lock_users
 from wabi.users.models import User, UserStatus
-from wabi.verification.models import Verification, VerificationResult
+from wabi.verification.image_store import ImageStore
+from wabi.verification.models import IS_PASSED, Verification
 
 ERASED_VERIFICATION_VALUES = {
     "dob": None,
@@ -25,7 +26,7 @@ ERASED_VERIFICATION_VALUES = {
 }
 
 
-async def delete_account(session: AsyncSession, *, storage: FileStorage, user: User) -> None:
+async def delete_account(session: AsyncSession, *, resources: Resources, user: User) -> None:
     await lock_users(session, caller=user)
     await close_connections(session, user_id=user.id)
     await _erase_records(session, user.id)
@@ -35,15 +36,14 @@ async def delete_account(session: AsyncSession, *, storage: FileStorage, user: U
     user.phone = None
     await session.flush()
     # Before the commit: if the store fails, the account still exists and the user can retry.
-    await storage.delete_path(f"verifications/{user.id}")
-    await storage.delete_path(f"photos/{user.id}")
+    await ImageStore(resources.settings).delete_user_images(user.id)
+    await resources.storage.delete_path(f"photos/{user.id}")
 
 
 async def _erase_records(session: AsyncSession, user_id: UUID) -> None:
     # Only a pass reserves the ID hash, so only its row has to stay.
-    is_passed = Verification.result == VerificationResult.PASS
     statements = (
-        delete(Verification).filter_by(user_id=user_id).where(~is_passed),
+        delete(Verification).filter_by(user_id=user_id).where(~IS_PASSED),
         update(Verification).filter_by(user_id=user_id).values(ERASED_VERIFICATION_VALUES),
         update(Review).filter_by(author_id=user_id).values(author_id=None, connection_id=None),
         delete(JobPost).filter_by(family_id=user_id),

@@ -25,4 +25,4 @@ async def delete_account(
     session: RequestSession, resources: AppResources, user: CurrentUser
 ) -> None:
     """Delete the caller's account. Messages, anonymised reviews, reports and the ID hash stay."""
-    await deletion.delete_account(session, storage=resources.storage, user=user)
+    await deletion.delete_account(session, resources=resources, user=user)

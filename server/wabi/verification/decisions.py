@@ -8,11 +8,12 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wabi.core.clock import get_current_time
+from wabi.core.storage import StorageUnavailableError
 from wabi.resources import Resources
 from wabi.verification.id_checker import NEEDS_REVIEW, Decision, build_rejection
 from wabi.verification.image_store import ImageStore
 from wabi.verification.locks import lock_verification
-from wabi.verification.models import RejectionReason, Verification, VerificationResult
+from wabi.verification.models import IS_PENDING, RejectionReason, Verification
 from wabi.verification.retention import delete_registry_photos
 
 REQUEUE_DELAY = timedelta(seconds=30)
@@ -20,7 +21,7 @@ REQUEUE_DELAY = timedelta(seconds=30)
 MAX_CHECK_RUNS = 5
 
 AWAITS_CHECK = and_(
-    Verification.result == VerificationResult.PENDING,
+    IS_PENDING,
     ~Verification.requires_issuer_code,
     Verification.review_requested_at.is_(None),
 )
@@ -42,18 +43,14 @@ async def requeue_undecided_verifications(resources: Resources) -> None:
 
 
 async def decide_verification(resources: Resources, *, verification_id: str) -> None:
-    # The run is counted in a transaction of its own, so that the count survives a crash.
-    async with resources.database.open_transaction() as session:
-        verification = await session.scalar(
-            update(Verification)
-            .where(Verification.id == UUID(verification_id), AWAITS_CHECK)
-            .values(check_run_count=Verification.check_run_count + 1)
-            .returning(Verification)
-        )
+    verification = await _change_run_count(resources, UUID(verification_id), increment=1)
     if verification is None:
         return
-
-    decision = await _run_checks(resources, verification)
+    try:
+        decision = await _run_checks(resources, verification)
+    except StorageUnavailableError:
+        await _change_run_count(resources, verification.id, increment=-1)
+        raise
     try:
         await _record_decision(resources, verification.id, decision)
     except IntegrityError:
@@ -61,6 +58,19 @@ async def decide_verification(resources: Resources, *, verification_id: str) -> 
         duplicate_rejection = build_rejection(RejectionReason.ID_ALREADY_REGISTERED)
         await _record_decision(resources, verification.id, duplicate_rejection)
     await delete_registry_photos(resources)
+
+
+async def _change_run_count(
+    resources: Resources, verification_id: UUID, *, increment: int
+) -> Verification | None:
+    """Commit the count at once, so that it survives a crash. Return None if no check is due."""
+    async with resources.database.open_transaction() as session:
+        return await session.scalar(
+            update(Verification)
+            .where(Verification.id == verification_id, AWAITS_CHECK)
+            .values(check_run_count=Verification.check_run_count + increment)
+            .returning(Verification)
+        )
 
 
 async def _run_checks(resources: Resources, verification: Verification) -> Decision:

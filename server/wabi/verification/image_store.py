@@ -1,6 +1,8 @@
 """Encrypted storage of verification images. No route reads from it."""
 
+import re
 import secrets
+from uuid import UUID
 
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from cryptography.hazmat.primitives.hashes import SHA256
@@ -12,6 +14,10 @@ from wabi.verification.id_checker import SubmissionImages
 from wabi.verification.models import Verification
 
 NONCE_BYTE_COUNT = 12
+ROOT_DIRECTORY = "verifications"
+DIRECTORY_PATTERN = re.compile(
+    rf"{ROOT_DIRECTORY}/(?P<user_id>[0-9a-f-]{{36}})/(?P<verification_id>[0-9a-f-]{{36}})/"
+)
 
 ID_PHOTO_NAME = "id-photo"
 SELFIE_NAME = "selfie"
@@ -29,7 +35,7 @@ def index_images_by_name(images: SubmissionImages) -> dict[str, bytes]:
 
 
 class ImageStore:
-    """Each method that changes files also updates the columns that describe them."""
+    """Each method that changes a submission's files also updates the columns that describe them."""
 
     def __init__(self, settings: Settings) -> None:
         key_derivation = HKDF(SHA256(), length=32, salt=None, info=b"verification images")
@@ -74,6 +80,18 @@ class ImageStore:
         verification.liveness_frame_count = 0
         verification.has_registry_photo = False
 
+    async def delete_user_images(self, user_id: UUID) -> None:
+        await self._storage.delete_path(f"{ROOT_DIRECTORY}/{user_id}")
+
+    async def list_stored_submissions(self) -> list[Verification]:
+        """Return the ids of each submission that has files, as a record without a row."""
+        paths = await self._storage.list_files(ROOT_DIRECTORY)
+        ids = {match.groups() for match in map(DIRECTORY_PATTERN.match, paths) if match}
+        return [
+            Verification(id=UUID(verification_id), user_id=UUID(user_id))
+            for user_id, verification_id in ids
+        ]
+
     async def _write_image(self, verification: Verification, name: str, content: bytes) -> None:
         path = _build_path(verification, name)
         nonce = secrets.token_bytes(NONCE_BYTE_COUNT)
@@ -89,7 +107,7 @@ class ImageStore:
 
 
 def _build_directory(verification: Verification) -> str:
-    return f"verifications/{verification.user_id}/{verification.id}"
+    return f"{ROOT_DIRECTORY}/{verification.user_id}/{verification.id}"
 
 
 def _build_path(verification: Verification, name: str) -> str:

@@ -14,7 +14,7 @@ from wabi.core.errors import ConflictError, FailedAttemptError, InvalidInputErro
 from wabi.core.rate_limits import RateLimit, delete_latest_event, record_limited_event
 from wabi.resources import Resources
 from wabi.verification.decisions import enqueue_decision
-from wabi.verification.id_checker import IssuerTransaction
+from wabi.verification.id_checker import IssuerTransaction, IssuerUnavailableError
 from wabi.verification.id_numbers import compute_id_number_hash
 from wabi.verification.image_store import ImageStore
 from wabi.verification.locks import lock_unconfirmed_submission
@@ -59,9 +59,16 @@ async def confirm_code(
         verification.code_attempt_count += 1
 
     assert verification.dob, "dob is NULL only after account deletion"
-    confirmation = await resources.adapters.id_checker.confirm_code(
-        provider_ref=verification.provider_ref, id_number=id_number, dob=verification.dob, code=code
-    )
+    try:
+        confirmation = await resources.adapters.id_checker.confirm_code(
+            provider_ref=verification.provider_ref,
+            id_number=id_number,
+            dob=verification.dob,
+            code=code,
+        )
+    except IssuerUnavailableError:
+        await _restore_code_attempt(resources, user_id, verification.id)
+        raise
 
     async with resources.database.open_transaction() as session:
         verification = await _lock_by_id(session, user_id, verification.id)
@@ -126,6 +133,13 @@ def _complete_issuer_step(
         verification.reason = rejection_reason
     else:
         enqueue_decision(session, resources=resources, verification_id=verification.id)
+
+
+async def _restore_code_attempt(resources: Resources, user_id: UUID, verification_id: UUID) -> None:
+    async with resources.database.open_transaction() as session:
+        verification = await _lock_by_id(session, user_id, verification_id)
+        # A new code may have reset the count meanwhile.
+        verification.code_attempt_count = max(verification.code_attempt_count - 1, 0)
 
 
 async def _lock_by_id_number(

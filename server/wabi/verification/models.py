@@ -90,3 +90,7 @@ class Verification(Model):
     @property
     def is_awaiting_moderator(self) -> bool:
         return self.result == VerificationResult.PENDING and self.review_requested_at is not None
+
+
+IS_PENDING = Verification.result == VerificationResult.PENDING
+IS_PASSED = Verification.result == VerificationResult.PASS

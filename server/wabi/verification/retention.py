@@ -8,14 +8,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from wabi.core.clock import get_current_time
 from wabi.resources import Resources
+from wabi.users.models import User
 from wabi.verification.image_store import ImageStore
 from wabi.verification.locks import lock_verification
-from wabi.verification.models import Verification, VerificationResult
+from wabi.verification.models import IS_PENDING, Verification
 from wabi.verification.status import build_expired_submission_filter
 
 IMAGE_RETENTION = timedelta(days=30)
 
-IS_PENDING = Verification.result == VerificationResult.PENDING
+HAS_IMAGES = Verification.selfie_path.is_not(None)
 
 
 async def delete_submission(
@@ -50,9 +51,25 @@ async def delete_expired_images(resources: Resources) -> None:
     is_expired = Verification.decided_at <= get_current_time() - IMAGE_RETENTION
     await _process_verifications(
         resources,
-        Verification.selfie_path.is_not(None) & is_expired,
+        HAS_IMAGES & is_expired,
         lambda _session, row: image_store.delete_images(row),
     )
+
+
+async def delete_orphaned_images(resources: Resources) -> None:
+    """Delete the files of submissions that failed between storing an image and their commit."""
+    image_store = ImageStore(resources.settings)
+    stored_submissions = await image_store.list_stored_submissions()
+    async with resources.database.open_transaction() as session:
+        known_ids = set(await session.scalars(select(Verification.id).where(HAS_IMAGES)))
+    for submission in stored_submissions:
+        if submission.id in known_ids:
+            continue
+        async with resources.database.open_transaction() as session:
+            # A request that is still storing these images holds this lock until it commits.
+            user = await session.get(User, submission.user_id, with_for_update={"key_share": True})
+            if user and await session.get(Verification, submission.id) is None:
+                await image_store.delete_images(submission)
 
 
 async def _process_verifications(

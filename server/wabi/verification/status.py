@@ -10,7 +10,7 @@ from wabi.core.clock import get_current_time
 from wabi.core.error_codes import ErrorCode
 from wabi.core.rate_limits import RateLimit, get_retry_time
 from wabi.resources import Resources
-from wabi.verification.models import Verification, VerificationResult
+from wabi.verification.models import IS_PASSED, Verification
 from wabi.verification.schemas import VerificationStatus
 
 ATTEMPT_LIMIT = RateLimit(ErrorCode.VERIFICATION_ATTEMPT_LIMIT, 3, timedelta(hours=24))
@@ -56,10 +56,9 @@ def build_expired_submission_filter() -> ColumnElement[bool]:
 
 async def _find_current_verification(session: AsyncSession, user_id: UUID) -> Verification | None:
     """Return the row that the `apply_verification_result` trigger copies to the user."""
-    is_passed = Verification.result == VerificationResult.PASS
     return await session.scalar(
         select(Verification)
         .where(Verification.user_id == user_id, ~build_expired_submission_filter())
-        .order_by(is_passed.desc(), Verification.submitted_at.desc())
+        .order_by(IS_PASSED.desc(), Verification.submitted_at.desc())
         .limit(1)
     )

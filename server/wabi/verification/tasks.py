@@ -9,4 +9,5 @@ JOBS = [
     Job(retention.delete_unconfirmed_submissions, interval=timedelta(minutes=1)),
     Job(retention.delete_registry_photos, interval=timedelta(minutes=1)),
     Job(retention.delete_expired_images, interval=timedelta(minutes=10)),
+    Job(retention.delete_orphaned_images, interval=timedelta(hours=6)),
 ]
