@@ -54,3 +54,13 @@ def test_token_has_no_phone_number(registration_token):
     claims = jwt.decode(registration_token, options={"verify_signature": False})
 
     assert "911234567" not in str(claims)
+
+
+async def test_token_is_refused_once_its_number_has_an_account(
+    client, registration_token, helper, sql
+):
+    sql.execute("UPDATE users SET phone = %s WHERE id = %s", [PHONE, helper.id])
+
+    response = await register_user(client, registration_token)
+
+    assert response.status_code == 401

@@ -18,7 +18,7 @@ from wabi.users.guards import require_active
 from wabi.users.models import User
 from wabi.users.service import build_own_user
 from wabi.verification.id_numbers import compute_id_number_hash
-from wabi.verification.models import Verification, VerificationResult
+from wabi.verification.models import IS_PASSED, Verification
 
 REGISTRATION_LIFETIME = timedelta(minutes=30)
 # Operators resell idle numbers, so after this long a code alone does not prove ownership.
@@ -31,7 +31,7 @@ async def sign_in(
     sign_in_code = await check_code(
         session, settings=settings, phone=request.phone, code=request.code
     )
-    user = await session.scalar(select(User).where(User.phone == request.phone))
+    user = await _find_user(session, request.phone)
     if user is not None and _is_idle(user):
         if request.detach_account:
             user.phone = None
@@ -43,7 +43,7 @@ async def sign_in(
 
 async def issue_token(session: AsyncSession, *, settings: Settings, phone: str) -> SignInResponse:
     """Sign in the holder of a confirmed `phone`, or start their registration."""
-    user = await session.scalar(select(User).where(User.phone == phone))
+    user = await _find_user(session, phone)
     if user is None:
         token = await _start_registration(session, settings, phone)
         return SignInResponse(token=token, user=None, is_new=True)
@@ -61,10 +61,16 @@ async def register_user(
     )
     if phone is None:
         raise UnauthorizedError("The registration token has been used or replaced")
+    if await _find_user(session, phone):
+        raise UnauthorizedError("The phone number of the registration token has an account")
     user = User(role=request.role, language=request.language, phone=phone)
     session.add(user)
     session_token = await start_session(session, settings=settings, user=user)
     return SessionResponse(token=session_token, user=await build_own_user(session, user=user))
+
+
+async def _find_user(session: AsyncSession, phone: str) -> User | None:
+    return await session.scalar(select(User).where(User.phone == phone))
 
 
 def _is_idle(user: User) -> bool:
@@ -84,7 +90,7 @@ async def _check_id_number(
         )
     passed_verification = exists().where(
         Verification.user_id == user.id,
-        Verification.result == VerificationResult.PASS,
+        IS_PASSED,
         Verification.id_number_hash == compute_id_number_hash(settings, id_number),
     )
     if not await session.scalar(select(passed_verification)):
