@@ -83,6 +83,7 @@ def test_names_every_missing_setting():
         ("STORAGE_URL", "var/storage"),
         ("CELERY_BROKER_URL", "memory://"),
         ("KANNEL_PASSWORD", "changeme"),
+        ("FAYDA_BASE_URL", "http://fayda.invalid"),
         ("FAYDA_CLIENT_SECRET", "<your secret>"),
         pytest.param("FAYDA_IDA_CERTIFICATE_FILE", __file__, id="certificate-not-pem"),
         pytest.param("FAYDA_PARTNER_PRIVATE_KEY_FILE", __file__, id="key-not-pem"),

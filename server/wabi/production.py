@@ -7,7 +7,7 @@ from pathlib import Path
 
 from cryptography import x509
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
-from pydantic import SecretStr, ValidationError, ValidationInfo, field_validator
+from pydantic import HttpUrl, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings
 
@@ -21,6 +21,7 @@ from wabi.resources import Adapters
 
 # 32 random hex digits have about 29 distinct pairs; a repeated word has one per letter.
 MIN_DISTINCT_CHARACTER_PAIRS = 20
+LOOPBACK_HOSTS = ("127.0.0.1", "[::1]", "localhost")
 
 
 class ProductionSettings(StrictSettings, Settings):
@@ -52,6 +53,14 @@ class ProductionSettings(StrictSettings, Settings):
 
 
 class ProductionFaydaSettings(FaydaSettings):
+    @field_validator("base_url")
+    @classmethod
+    def require_https(cls, url: HttpUrl) -> HttpUrl:
+        # IDA's own encryption covers neither the ID number nor the partner credentials.
+        if url.scheme != "https" and url.host not in LOOPBACK_HOSTS:
+            raise ValueError("must be an https:// URL, or a loopback address")
+        return url
+
     @field_validator("partner_private_key_file")
     @classmethod
     def require_private_key(cls, path: Path) -> Path:
