@@ -23,13 +23,14 @@ async def test_saves_the_language(client, factory):
     assert (await client.get("/me", headers=user.headers)).json()["language"] == "ti"
 
 
-async def test_saves_the_notification_settings(client, factory):
-    user = await factory.create_user()
-    toggles = {"requests": True, "messages": False, "verification": True}
+async def test_changes_only_the_given_notification_settings(client, factory):
+    user = await factory.create_user(notify_requests=False)
+    body = {"notificationSettings": {"messages": False}}
 
-    await client.patch("/me", json={"notificationSettings": toggles}, headers=user.headers)
+    await client.patch("/me", json=body, headers=user.headers)
 
-    assert (await client.get("/me", headers=user.headers)).json()["notificationSettings"] == toggles
+    toggles = (await client.get("/me", headers=user.headers)).json()["notificationSettings"]
+    assert toggles == {"requests": False, "messages": False, "verification": True}
 
 
 async def test_ignores_fields_that_the_server_owns(client, factory):

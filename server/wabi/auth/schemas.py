@@ -1,14 +1,14 @@
 from datetime import datetime
 
 from wabi.core.phone_numbers import PhoneNumber
-from wabi.core.schemas import Schema
+from wabi.core.schemas import InputSchema, Schema
 from wabi.core.text import OneTimeCode
 from wabi.users.models import Language, Role
 from wabi.users.schemas import OwnUser
 from wabi.verification.id_numbers import IdNumber
 
 
-class CodeRequest(Schema):
+class CodeRequest(InputSchema):
     phone: PhoneNumber
     language: Language = Language.ENGLISH
 
@@ -17,7 +17,7 @@ class CodeResponse(Schema):
     resend_at: datetime
 
 
-class SignInRequest(Schema):
+class SignInRequest(InputSchema):
     phone: PhoneNumber
     code: OneTimeCode
     id_number: IdNumber | None = None
@@ -33,7 +33,7 @@ class SignInResponse(Schema):
     is_new: bool
 
 
-class RegistrationRequest(Schema):
+class RegistrationRequest(InputSchema):
     role: Role
     language: Language
 

@@ -1,6 +1,7 @@
 from datetime import datetime
+from typing import Any
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, ConfigDict, model_validator
 from pydantic.alias_generators import to_camel
 
 from wabi.core.error_codes import ErrorCode
@@ -17,6 +18,17 @@ class Schema(BaseModel):
         hide_input_in_errors=True,
         use_attribute_docstrings=True,
     )
+
+
+class InputSchema(Schema):
+    """Base of the HTTP requests. Null and empty text count as an omitted field."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def omit_empty_fields(cls, fields: Any) -> Any:
+        if not isinstance(fields, dict):
+            return fields
+        return {name: value for name, value in fields.items() if value not in (None, "")}
 
 
 class ErrorResponse(Schema):

@@ -11,7 +11,7 @@ from sqlalchemy.orm import defer, load_only
 from wabi.core.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
 from wabi.matching.bounds import MAX_DISTANCE_KM
 from wabi.matching.breakdown import MATCH_QUERY, build_match
-from wabi.matching.schemas import HelperMatch, HelperSummary, PostMatch
+from wabi.matching.schemas import HelperMatch, HelperSummary, PostMatch, PostQuery
 from wabi.matching.search import RankKey, search_candidates
 from wabi.posts.models import JobPost
 from wabi.posts.schemas import PostSummary
@@ -60,19 +60,12 @@ async def rank_helpers(
     return Page(items=items, next_cursor=next_cursor)
 
 
-async def rank_posts(
-    session: AsyncSession,
-    *,
-    helper: User,
-    service: Service | None,
-    max_km: float,
-    cursor: str | None,
-) -> Page[PostMatch]:
+async def rank_posts(session: AsyncSession, *, helper: User, query: PostQuery) -> Page[PostMatch]:
     require_role(helper, Role.HELPER)
     profile = await get_own_profile(session, user=helper)
     assert isinstance(profile, HelperProfile)
     keys, next_cursor = await _search_page(
-        session, source=profile, service=service, max_km=max_km, cursor=cursor
+        session, source=profile, service=query.service, max_km=query.max_km, cursor=query.cursor
     )
     rows = await session.execute(
         POST_PAGE_QUERY, {"helper_id": helper.id, "ids": [key.id for key in keys]}

@@ -6,16 +6,16 @@ from fastapi import APIRouter, Query
 from wabi.auth.dependencies import CurrentUser
 from wabi.core.pagination import Page
 from wabi.matching import details, rankings
-from wabi.matching.bounds import MAX_DISTANCE_KM
 from wabi.matching.schemas import (
     HelperMatch,
     PostMatch,
+    PostQuery,
+    ProfileQuery,
     PublicFamilyProfile,
     PublicHelperProfile,
     PublicPost,
 )
 from wabi.posts.schemas import OwnPost
-from wabi.profiles.models import Service
 from wabi.resources import RequestSession
 
 router = APIRouter(tags=["matching"])
@@ -34,16 +34,10 @@ async def rank_helpers(
 
 @router.get("/posts")
 async def rank_posts(
-    session: RequestSession,
-    user: CurrentUser,
-    service: Service | None = None,
-    max_km: Annotated[float, Query(alias="maxKm", gt=0, allow_inf_nan=False)] = MAX_DISTANCE_KM,
-    cursor: str | None = None,
+    query: Annotated[PostQuery, Query()], session: RequestSession, user: CurrentUser
 ) -> Page[PostMatch]:
     """List open posts for the calling helper, by score, then the family's rating, then newest."""
-    return await rankings.rank_posts(
-        session, helper=user, service=service, max_km=max_km, cursor=cursor
-    )
+    return await rankings.rank_posts(session, helper=user, query=query)
 
 
 @router.get("/posts/{post_id}")
@@ -57,8 +51,10 @@ async def get_post(
 @router.get("/users/{user_id}")
 async def get_public_profile(
     user_id: UUID,
+    query: Annotated[ProfileQuery, Query()],
     session: RequestSession,
     user: CurrentUser,
-    post_id: Annotated[UUID | None, Query(alias="postId")] = None,
 ) -> PublicHelperProfile | PublicFamilyProfile:
-    return await details.get_public_profile(session, viewer=user, user_id=user_id, post_id=post_id)
+    return await details.get_public_profile(
+        session, viewer=user, user_id=user_id, post_id=query.post_id
+    )

@@ -1,10 +1,25 @@
 from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
 
 from wabi.connections.schemas import ConnectStatus
-from wabi.core.schemas import Schema
+from wabi.core.schemas import InputSchema, Schema
+from wabi.matching.bounds import MAX_DISTANCE_KM
 from wabi.posts.schemas import PostSummary
 from wabi.profiles.models import Service
 from wabi.profiles.schemas import FamilyDetails, HelperDetails, HelperTerms, UserSummary
+
+
+class PostQuery(InputSchema):
+    service: Service | None = None
+    max_km: Annotated[float, Field(gt=0, allow_inf_nan=False)] = MAX_DISTANCE_KM
+    cursor: str | None = None
+
+
+class ProfileQuery(InputSchema):
+    post_id: UUID | None = None
 
 
 class ScoreBreakdown(Schema):

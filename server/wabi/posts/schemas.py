@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from wabi.core.schemas import Schema
+from wabi.core.schemas import InputSchema, Schema
 from wabi.posts.models import PostState
 from wabi.profiles.fields import (
     AreaName,
@@ -20,7 +20,7 @@ from wabi.profiles.fields import (
 from wabi.profiles.models import Service
 
 
-class PostInput(Schema):
+class PostInput(InputSchema):
     services: Services
     schedule: Schedule
     live_in: bool

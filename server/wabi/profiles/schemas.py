@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from wabi.core.schemas import Schema
+from wabi.core.schemas import InputSchema, Schema
 from wabi.core.text import PUBLIC_TEXT, limit_length
 from wabi.profiles.fields import (
     AreaName,
@@ -21,7 +21,7 @@ from wabi.profiles.models import Service
 from wabi.users.models import Role
 
 
-class ProfileInput(Schema):
+class ProfileInput(InputSchema):
     display_name: Annotated[str, limit_length(40, min_length=1), PUBLIC_TEXT]
     lat: Latitude
     lng: Longitude

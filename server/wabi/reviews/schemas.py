@@ -4,11 +4,11 @@ from uuid import UUID
 
 from pydantic import Field
 
-from wabi.core.schemas import Schema
+from wabi.core.schemas import InputSchema, Schema
 from wabi.profiles.fields import PublicParagraph
 
 
-class ReviewUpdate(Schema):
+class ReviewUpdate(InputSchema):
     stars: Annotated[int, Field(ge=1, le=5)]
     comment: PublicParagraph = ""
 

@@ -2,12 +2,12 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from wabi.core.schemas import Schema
+from wabi.core.schemas import InputSchema, Schema
 from wabi.core.text import PRIVATE_TEXT, limit_length
 from wabi.safety.models import ReportReason, ReportState
 
 
-class ReportInput(Schema):
+class ReportInput(InputSchema):
     subject_id: UUID
     connection_id: UUID | None = None
     reason: ReportReason
@@ -25,7 +25,7 @@ class ReportResponse(Schema):
     created_at: datetime
 
 
-class BlockInput(Schema):
+class BlockInput(InputSchema):
     blocked_id: UUID
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from wabi.core.schemas import Schema
+from wabi.core.schemas import InputSchema, Schema
 from wabi.profiles.schemas import OwnFamilyProfile, OwnHelperProfile
 from wabi.users.models import Language, Role, UserStatus, VerificationState
 
@@ -29,6 +29,12 @@ class OwnUser(Schema):
     profile: OwnHelperProfile | OwnFamilyProfile | None
 
 
-class UserUpdate(Schema):
+class NotificationSettingsUpdate(InputSchema):
+    requests: bool | None = None
+    messages: bool | None = None
+    verification: bool | None = None
+
+
+class UserUpdate(InputSchema):
     language: Language | None = None
-    notification_settings: NotificationSettings | None = None
+    notification_settings: NotificationSettingsUpdate | None = None

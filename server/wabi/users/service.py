@@ -31,8 +31,11 @@ async def build_own_user(session: AsyncSession, *, user: User) -> OwnUser:
 async def update_user(session: AsyncSession, *, user: User, changes: UserUpdate) -> OwnUser:
     if changes.language:
         user.language = changes.language
-    if changes.notification_settings:
-        user.notify_requests = changes.notification_settings.requests
-        user.notify_messages = changes.notification_settings.messages
-        user.notify_verification = changes.notification_settings.verification
+    if toggles := changes.notification_settings:
+        if toggles.requests is not None:
+            user.notify_requests = toggles.requests
+        if toggles.messages is not None:
+            user.notify_messages = toggles.messages
+        if toggles.verification is not None:
+            user.notify_verification = toggles.verification
     return await build_own_user(session, user=user)

@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field
 from wabi.core.clock import get_current_time
 from wabi.core.error_codes import ErrorCode
 from wabi.core.errors import FieldError
-from wabi.core.schemas import Schema
+from wabi.core.schemas import InputSchema, Schema
 from wabi.core.text import OneTimeCode
 from wabi.verification.id_numbers import IdNumber
 from wabi.verification.models import RejectionReason, VerificationResult
@@ -31,7 +31,7 @@ def _require_true(value: bool) -> bool:
     return value
 
 
-class VerificationSubmission(Schema):
+class VerificationSubmission(InputSchema):
     id_number: IdNumber
     dob: Annotated[date, Field(ge=EARLIEST_DOB), AfterValidator(_require_minimum_age)]
     id_photo: UploadFile
@@ -56,7 +56,7 @@ class VerificationStatus(Schema):
     is_issuer_available: bool
 
 
-class IssuerCodeRequest(Schema):
+class IssuerCodeRequest(InputSchema):
     id_number: IdNumber
 
 
