@@ -16,8 +16,11 @@ export const apiClient = create({
 const isFromCurrentSession = (config) => config.sessionToken === useAuthStore.getState().token;
 
 const addSessionToken = (config) => {
+  // The refusal of another token, such as that of the previous user, must not end this session.
+  if (config.headers.Authorization) return config;
+
   const { token } = useAuthStore.getState();
-  if (token) config.headers.Authorization ??= `Bearer ${token}`;
+  if (token) config.headers.Authorization = `Bearer ${token}`;
   return { ...config, sessionToken: token };
 };
 

@@ -75,3 +75,15 @@ it("keeps the session after a 401 for the previous user's token", async () => {
 
   expect(useAuthStore.getState().token).toBe('second-token');
 });
+
+it.each([
+  [401, 'invalid_token'],
+  [403, 'account_suspended'],
+])('keeps the session after %i %s for a request with its own token', async (status, code) => {
+  mockApi.onPost('/auth/sign-out').reply(status, createRefusal(code));
+  const headers = { Authorization: 'Bearer signed-out-token' };
+
+  await apiClient.post('/auth/sign-out', null, { headers }).catch(() => {});
+
+  expect(useAuthStore.getState().status).toBe('signedIn');
+});
