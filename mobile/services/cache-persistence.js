@@ -18,8 +18,12 @@ const persister = createAsyncStoragePersister({
   serialize: serializeCache,
 });
 
-// The default keeps successful queries only, which drops a list after one failed refresh.
-const dehydrateOptions = { shouldDehydrateQuery: (query) => query.state.data !== undefined };
+const dehydrateOptions = {
+  // The default keeps successful queries only, which drops a list after one failed refresh.
+  shouldDehydrateQuery: (query) => query.state.data !== undefined,
+  // A restored mutation has no function to run, and would block the later ones of its scope.
+  shouldDehydrateMutation: () => false,
+};
 
 let unsubscribeFromCache;
 
@@ -33,6 +37,8 @@ export const startCachePersistence = async (userId) => {
   }
   // Restored data lacks `otherPhone` and the events since it was stored, however recent it is.
   await queryClient.invalidateQueries({ refetchType: 'none' });
+  // Android can recreate the activity in the same JavaScript runtime, which repeats the startup.
+  unsubscribeFromCache?.();
   unsubscribeFromCache = persistQueryClientSubscribe({ ...options, dehydrateOptions });
 };
 

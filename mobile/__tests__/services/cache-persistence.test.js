@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { MutationObserver } from '@tanstack/react-query';
 
 import { clearCache, startCachePersistence } from '../../services/cache-persistence';
 import { queryClient } from '../../services/query-client';
@@ -93,4 +94,23 @@ it('discards a write that is pending when the cache is cleared', async () => {
   await clearCache();
 
   expect(String(await readStoredCache())).not.toContain('post-id');
+});
+
+it('stops storing after the cache is cleared, also when the startup ran twice', async () => {
+  await startCachePersistence(USER_ID);
+  await clearCache();
+
+  queryClient.setQueryData(['posts'], [{ id: 'post-id' }]);
+
+  expect(String(await readStoredCache())).not.toContain('post-id');
+});
+
+it('does not restore a mutation that was waiting for its turn', async () => {
+  const options = { scope: { id: 'me' }, mutationFn: () => new Promise(() => {}) };
+  new MutationObserver(queryClient, options).mutate();
+  new MutationObserver(queryClient, options).mutate();
+
+  await restartWithCache(await readStoredCache());
+
+  expect(queryClient.isMutating()).toBe(0);
 });
