@@ -1,7 +1,9 @@
 import { apiClient } from './api-client';
 import { endSession } from './session-service';
 import { readUnrevokedTokens, writeUnrevokedTokens } from './token-storage';
+import { deleteMe } from './user-service';
 import { useAuthStore } from '../stores/auth-store';
+import { clearOutbox } from '../stores/outbox-store';
 
 /** @typedef {import('../types/api').components['schemas']} Schemas */
 
@@ -41,6 +43,19 @@ export const revokeSignedOutTokens = async () => {
 export const signOut = async () => {
   const { token } = useAuthStore.getState();
   await writeUnrevokedTokens([...(await readUnrevokedTokens()), token]);
-  await endSession();
+  await Promise.all([endSession(), clearOutbox()]);
   revokeSignedOutTokens();
+};
+
+// apiClient rejects a 2xx response in this way when the session has ended before it arrives.
+const isLateSuccess = (error) => error.code === 'invalid_token' && error.status === undefined;
+
+export const deleteAccount = async () => {
+  try {
+    await deleteMe();
+  } catch (error) {
+    // The deletion closes the chat socket, which can end the session before the response.
+    if (!isLateSuccess(error)) throw error;
+  }
+  await Promise.all([endSession(), clearOutbox()]);
 };

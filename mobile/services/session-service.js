@@ -5,16 +5,14 @@ import { queryClient } from './query-client';
 import { deleteToken, readToken, writeToken } from './token-storage';
 import { useAuthStore } from '../stores/auth-store';
 import { resetChatStore } from '../stores/chat-store';
-import { clearOutbox } from '../stores/outbox-store';
+import { deleteOtherOutboxes, unloadOutbox } from '../stores/outbox-store';
 
 export const ME_QUERY_KEY = ['me'];
 
-/** Deletes everything that belongs to one user, because phones are often shared. */
+/** Phones are often shared, so nothing of one session may appear in the next. */
 const clearUserData = async () => {
-  await clearCache();
   resetChatStore();
-  await clearOutbox();
-  await Image.clearDiskCache();
+  await Promise.all([clearCache(), unloadOutbox(), Image.clearDiskCache()]);
 };
 
 /** Starts a session from a sign-in result. A null `user` means that `token` is for registration. */
@@ -26,6 +24,7 @@ export const startSession = async ({ token, user }) => {
     return;
   }
 
+  await deleteOtherOutboxes(user.id);
   await startCachePersistence(user.id);
   queryClient.setQueryData(ME_QUERY_KEY, user);
   useAuthStore.setState({
@@ -36,7 +35,10 @@ export const startSession = async ({ token, user }) => {
   });
 };
 
-/** Ends the session on this device; `signOut` in auth-service.js also revokes its token. */
+/**
+ * Ends the session on this device, and keeps its unsent messages for the same user's next one.
+ * `signOut` in auth-service.js also deletes them and revokes the token.
+ */
 export const endSession = async (status = 'signedOut') => {
   useAuthStore.setState({ status, token: null, userId: null });
   await Promise.all([clearUserData(), deleteToken()]);

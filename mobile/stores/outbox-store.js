@@ -59,6 +59,15 @@ export const loadOutbox = (userId) =>
     setMessages(entries.map(([, value]) => JSON.parse(value)));
   });
 
+/** Keeps the stored messages, which `loadOutbox` reads when their sender signs in again. */
+export const unloadOutbox = () => runExclusively(() => setMessages([]));
+
+export const deleteOtherOutboxes = (userId) =>
+  runExclusively(async () => {
+    const keys = await findKeys(KEY_PREFIX);
+    await AsyncStorage.multiRemove(keys.filter((key) => !key.startsWith(getUserKeyPrefix(userId))));
+  });
+
 export const clearOutbox = () =>
   runExclusively(async () => {
     setMessages([]);
