@@ -5,7 +5,7 @@ from itertools import permutations
 from random import Random
 from uuid import UUID
 
-from benchmarks.support.reference_score import compute_distance_km, compute_score
+from dev.reference_score import compute_distance_km, compute_score
 from tests.support.factory import FAMILY_PROFILE, HELPER_PROFILE, JOB_POST, phone_numbers
 from wabi.posts.models import JobPost
 from wabi.profiles.models import FamilyProfile, HelperProfile, Service

@@ -1,7 +1,7 @@
 from hypothesis import given
 from hypothesis import strategies as st
 
-from benchmarks.support.reference_score import compute_distance_km, compute_score
+from dev.reference_score import compute_distance_km, compute_score
 from tests.support.factory import HELPER_PROFILE, JOB_POST
 from wabi.matching.bounds import MAX_DISTANCE_KM, compute_bounds
 from wabi.posts.models import JobPost

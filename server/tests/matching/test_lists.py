@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import event
 
-from benchmarks.support.synthetic_records import (
+from dev.synthetic_records import (
     generate_family_profile,
     generate_helper_profile,
     generate_post,

@@ -7,7 +7,7 @@ from pathlib import Path
 import pytest
 from PIL import Image
 
-from benchmarks.face_checks import read_submission
+from dev.face_fixtures import read_submission
 from wabi.core.images import encode_jpeg
 
 

@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from wabi.core.pagination import Page, fetch_newest_first
 from wabi.profiles.access import get_visible_user
+from wabi.profiles.display_names import load_display_names
 from wabi.reviews.models import Review
 from wabi.reviews.schemas import PublicReview
 from wabi.safety.visibility import build_block_condition
-from wabi.users.display_names import load_display_names
 from wabi.users.models import User, UserStatus
 
 

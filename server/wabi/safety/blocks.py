@@ -5,10 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from wabi.connections.closing import close_connections
 from wabi.core.pagination import Page, fetch_newest_first
+from wabi.profiles.display_names import load_display_names
 from wabi.safety.models import Block
 from wabi.safety.schemas import BlockResponse
 from wabi.safety.subjects import get_subject_name
-from wabi.users.display_names import load_display_names
 from wabi.users.guards import lock_users
 from wabi.users.models import User
 

@@ -8,10 +8,10 @@ from wabi.core.error_codes import ErrorCode
 from wabi.core.errors import NotFoundError
 from wabi.core.pagination import Page, fetch_newest_first
 from wabi.core.rate_limits import RateLimit, enforce_rate_limit
+from wabi.profiles.display_names import load_display_names
 from wabi.safety.models import Report
 from wabi.safety.schemas import ReportInput, ReportResponse
 from wabi.safety.subjects import get_subject_name
-from wabi.users.display_names import load_display_names
 from wabi.users.guards import lock_users
 from wabi.users.models import User
 

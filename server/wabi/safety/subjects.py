@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from wabi.core.error_codes import ErrorCode
 from wabi.core.errors import InvalidInputError, NotFoundError
-from wabi.users.display_names import load_display_names
+from wabi.profiles.display_names import load_display_names
 from wabi.users.models import User
 
 
