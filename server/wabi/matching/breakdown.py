@@ -31,28 +31,26 @@ MATCH_QUERY = select(
 async def find_match(session: AsyncSession, *, post_id: UUID, helper_id: UUID) -> Match | None:
     query = MATCH_QUERY.where(JobPost.id == post_id, HelperProfile.user_id == helper_id)
     row = (await session.execute(query)).one_or_none()
-    return build_match(row) if row else None
-
-
-def build_match(row: Row[*tuple[Any, ...]]) -> Match:
-    """Convert a row of `MATCH_QUERY`."""
+    if row is None:
+        return None
     return Match(
-        score=row.score,
-        distance_km=round(row.distance_km),
-        score_breakdown=ScoreBreakdown(
-            services=round(row.services_points, 1),
-            schedule=round(row.schedule_points, 1),
-            budget=round(row.budget_points, 1),
-            distance=round(row.distance_points, 1),
-            is_live_in_equal=row.is_live_in_equal,
-            matched_services=_decode_services(row.matched_service_mask),
-            missing_services=_decode_services(
-                row.requested_service_mask & ~row.matched_service_mask
-            ),
-            covered_minutes=row.covered_minutes,
-            requested_minutes=row.requested_minutes,
-            budget_gap=row.budget_gap,
-        ),
+        score=row.score, distance_km=round(row.distance_km), score_breakdown=build_breakdown(row)
+    )
+
+
+def build_breakdown(row: Row[*tuple[Any, ...]]) -> ScoreBreakdown:
+    """Convert a row of `MATCH_QUERY`."""
+    return ScoreBreakdown(
+        services=round(row.services_points, 1),
+        schedule=round(row.schedule_points, 1),
+        budget=round(row.budget_points, 1),
+        distance=round(row.distance_points, 1),
+        is_live_in_equal=row.is_live_in_equal,
+        matched_services=_decode_services(row.matched_service_mask),
+        missing_services=_decode_services(row.requested_service_mask & ~row.matched_service_mask),
+        covered_minutes=row.covered_minutes,
+        requested_minutes=row.requested_minutes,
+        budget_gap=row.budget_gap,
     )
 
 

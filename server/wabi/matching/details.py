@@ -23,8 +23,7 @@ from wabi.posts.service import get_own_post
 from wabi.profiles.access import build_contact_condition, get_visible_user
 from wabi.profiles.distance import compute_whole_km
 from wabi.profiles.models import FamilyProfile, HelperProfile
-from wabi.profiles.schemas import HelperDetails
-from wabi.profiles.summaries import build_user_summary, find_profile
+from wabi.profiles.summaries import build_summary_fields, find_profile
 from wabi.safety.visibility import build_visibility_filters
 from wabi.users.models import Role, User
 
@@ -42,14 +41,24 @@ async def get_public_profile(
     if post_id and viewer.role != user.role:
         match = await _find_pair_match(session, viewer=viewer, user=user, post_id=post_id)
     shared_fields: dict[str, Any] = {
-        **vars(build_user_summary(user, profile, viewer=viewer)),
+        **build_summary_fields(user, profile, viewer=viewer),
         "member_since": user.created_at,
         "distance_km": match.distance_km if match else profile_distance_km,
         "match": match,
         "connect_status": await get_connect_status(session, viewer=viewer, other_id=user.id),
     }
     if isinstance(profile, HelperProfile):
-        return PublicHelperProfile(**shared_fields, **vars(HelperDetails.model_validate(profile)))
+        return PublicHelperProfile(
+            **shared_fields,
+            services=profile.services,
+            availability=profile.availability,
+            live_in=profile.live_in,
+            wage_min=profile.wage_min,
+            wage_max=profile.wage_max,
+            experience_years=profile.experience_years,
+            bio=profile.bio,
+            is_available=profile.is_available,
+        )
     open_posts = await session.scalars(
         select(JobPost)
         .join(User)
@@ -77,10 +86,20 @@ async def get_post(session: AsyncSession, *, viewer: User, post_id: UUID) -> Own
         raise NotFoundError("Post")
     post, family, profile = row
     return PublicPost(
-        **vars(PostSummary.model_validate(post)),
+        id=post.id,
+        family_id=post.family_id,
+        services=post.services,
+        schedule=post.schedule,
+        live_in=post.live_in,
+        budget_min=post.budget_min,
+        budget_max=post.budget_max,
+        area_name=post.area_name,
+        start_date=post.start_date,
+        state=post.state,
+        created_at=post.created_at,
         notes=post.notes,
         family=FamilySummary(
-            **vars(build_user_summary(family, profile, viewer=viewer)),
+            **build_summary_fields(family, profile, viewer=viewer),
             household_size=profile.household_size,
         ),
         match=await find_match(session, post_id=post.id, helper_id=viewer.id),

@@ -10,15 +10,14 @@ from sqlalchemy.orm import defer, load_only
 
 from wabi.core.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
 from wabi.matching.bounds import MAX_DISTANCE_KM
-from wabi.matching.breakdown import MATCH_QUERY, build_match
+from wabi.matching.breakdown import MATCH_QUERY, build_breakdown
 from wabi.matching.schemas import HelperMatch, HelperSummary, PostMatch, PostQuery
 from wabi.matching.search import RankKey, search_candidates
 from wabi.posts.models import JobPost
 from wabi.posts.schemas import PostSummary
 from wabi.posts.service import get_own_post
 from wabi.profiles.models import FamilyProfile, HelperProfile, Service
-from wabi.profiles.schemas import HelperTerms
-from wabi.profiles.summaries import build_user_summary, get_own_profile
+from wabi.profiles.summaries import build_summary_fields, build_user_summary, get_own_profile
 from wabi.users.guards import require_role
 from wabi.users.models import Role, User
 
@@ -49,11 +48,10 @@ async def rank_helpers(
     )
     items = [
         HelperMatch(
-            **vars(build_match(row)),
-            helper=HelperSummary(
-                **vars(build_user_summary(row.User, row.HelperProfile, viewer=family)),
-                **vars(HelperTerms.model_validate(row.HelperProfile)),
-            ),
+            score=row.score,
+            distance_km=round(row.distance_km),
+            score_breakdown=build_breakdown(row),
+            helper=_build_helper_summary(row.User, row.HelperProfile, viewer=family),
         )
         for row in _sort_rows(rows, keys)
     ]
@@ -72,7 +70,9 @@ async def rank_posts(session: AsyncSession, *, helper: User, query: PostQuery) -
     )
     items = [
         PostMatch(
-            **vars(build_match(row)),
+            score=row.score,
+            distance_km=round(row.distance_km),
+            score_breakdown=build_breakdown(row),
             post=PostSummary.model_validate(row.JobPost),
             family=build_user_summary(row.User, row.FamilyProfile, viewer=helper),
         )
@@ -95,6 +95,17 @@ async def _search_page(
     )
     next_cursor = encode_cursor(keys[PAGE_SIZE - 1]) if len(keys) > PAGE_SIZE else None
     return keys[:PAGE_SIZE], next_cursor
+
+
+def _build_helper_summary(user: User, profile: HelperProfile, *, viewer: User) -> HelperSummary:
+    return HelperSummary(
+        **build_summary_fields(user, profile, viewer=viewer),
+        services=profile.services,
+        live_in=profile.live_in,
+        wage_min=profile.wage_min,
+        wage_max=profile.wage_max,
+        experience_years=profile.experience_years,
+    )
 
 
 def _sort_rows(rows: Result[*tuple[Any, ...]], keys: list[RankKey]) -> list[Row[*tuple[Any, ...]]]:

@@ -1,4 +1,5 @@
 from enum import StrEnum, auto
+from pathlib import PurePosixPath
 from typing import Annotated, Any
 
 from sqlalchemy import CheckConstraint, Computed, Index, text, true
@@ -79,6 +80,17 @@ class ProfileColumns(AreaColumns):
     rating_avg: Mapped[float] = mapped_column(server_default="0")
     rating_count: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[CreationTime]
+
+    @property
+    def photo_url(self) -> str | None:
+        if self.photo_path is None:
+            return None
+        # The version changes with each upload, so the app can cache a URL indefinitely.
+        return f"/users/{self.user_id}/photo?v={PurePosixPath(self.photo_path).name}"
+
+    @property
+    def thumbnail_url(self) -> str | None:
+        return f"{self.photo_url}&size=thumbnail" if self.photo_path else None
 
 
 class HelperProfile(ProfileColumns, Model):

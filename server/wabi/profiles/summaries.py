@@ -1,7 +1,7 @@
 """Loads profiles and turns them into what a viewer may see."""
 
 from collections.abc import Collection
-from pathlib import PurePosixPath
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from wabi.core.error_codes import ErrorCode
 from wabi.core.errors import ForbiddenError
 from wabi.profiles.models import FamilyProfile, HelperProfile, Profile
-from wabi.profiles.schemas import OwnFamilyProfile, OwnHelperProfile, PhotoUrls, UserSummary
+from wabi.profiles.schemas import OwnFamilyProfile, OwnHelperProfile, UserSummary
 from wabi.users.models import Role, User
 
 
@@ -39,14 +39,6 @@ async def load_users_with_profiles(
     return {user.id: (user, helper or family) for user, helper, family in rows}
 
 
-def build_photo_urls(profile: Profile) -> PhotoUrls:
-    if profile.photo_path is None:
-        return PhotoUrls()
-    # The version changes with each upload, so the app can cache a URL for good.
-    photo_url = f"/users/{profile.user_id}/photo?v={PurePosixPath(profile.photo_path).name}"
-    return PhotoUrls(photo_url=photo_url, thumbnail_url=f"{photo_url}&size=thumbnail")
-
-
 def is_photo_visible(user: User, *, viewer: User) -> bool:
     return viewer.is_verified or viewer.id == user.id
 
@@ -54,21 +46,26 @@ def is_photo_visible(user: User, *, viewer: User) -> bool:
 def build_user_summary(user: User, profile: Profile | None, *, viewer: User) -> UserSummary:
     if profile is None:
         return UserSummary(id=user.id, role=user.role)
-    photo_urls = build_photo_urls(profile) if is_photo_visible(user, viewer=viewer) else PhotoUrls()
-    return UserSummary(
-        id=user.id,
-        role=user.role,
-        display_name=profile.display_name,
-        area_name=profile.area_name,
-        is_verified=user.is_verified,
-        rating_avg=profile.rating_avg,
-        rating_count=profile.rating_count,
-        **vars(photo_urls),
-    )
+    return UserSummary(**build_summary_fields(user, profile, viewer=viewer))
+
+
+def build_summary_fields(user: User, profile: Profile, *, viewer: User) -> dict[str, Any]:
+    """Return the fields of `UserSummary`, for it and its subclasses."""
+    shows_photo = is_photo_visible(user, viewer=viewer)
+    return {
+        "id": user.id,
+        "role": user.role,
+        "display_name": profile.display_name,
+        "area_name": profile.area_name,
+        "is_verified": user.is_verified,
+        "rating_avg": profile.rating_avg,
+        "rating_count": profile.rating_count,
+        "photo_url": profile.photo_url if shows_photo else None,
+        "thumbnail_url": profile.thumbnail_url if shows_photo else None,
+    }
 
 
 def build_own_profile(profile: Profile) -> OwnHelperProfile | OwnFamilyProfile:
-    photo_urls = vars(build_photo_urls(profile))
     if isinstance(profile, HelperProfile):
-        return OwnHelperProfile.model_validate(profile).model_copy(update=photo_urls)
-    return OwnFamilyProfile.model_validate(profile).model_copy(update=photo_urls)
+        return OwnHelperProfile.model_validate(profile)
+    return OwnFamilyProfile.model_validate(profile)
