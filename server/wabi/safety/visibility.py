@@ -2,24 +2,34 @@
 
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, exists, func, literal_column, select, union_all
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    SQLColumnExpression,
+    exists,
+    func,
+    literal_column,
+    select,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from wabi.profiles.models import HelperProfile
 from wabi.safety.models import Block, Report
-from wabi.users.models import User, UserStatus, VerificationState
+from wabi.users.models import User, VerificationState
 
 AUTO_PAUSE_REPORTER_COUNT = 3
 
 
-def build_visibility_filters(viewer_id: UUID | BindParameter[UUID]) -> list[ColumnElement[bool]]:
+def build_visibility_filters(
+    viewer_id: UUID | BindParameter[UUID],
+) -> list[SQLColumnExpression[bool]]:
     """Return the conditions under which a user, or a user's posts, are listed for the viewer."""
     profile = aliased(HelperProfile)
     return [
-        User.status == UserStatus.ACTIVE,
+        User.is_reachable,
         User.verification == VerificationState.VERIFIED,
-        User.phone.is_not(None),
         ~exists().where(profile.user_id == User.id, ~profile.is_available),
         ~build_block_condition(viewer_id),
         ~build_auto_pause_condition(),

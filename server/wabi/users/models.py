@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import CheckConstraint, true
+from sqlalchemy import CheckConstraint, ColumnElement, and_, true
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -71,4 +71,9 @@ class User(Model):
     @hybrid_property
     def is_reachable(self) -> bool:
         """False for a suspended or deleted user, and for one whose number has been detached."""
-        return (self.status == UserStatus.ACTIVE) & (self.phone != None)  # noqa: E711 (also SQL)
+        return self.status == UserStatus.ACTIVE and self.phone is not None
+
+    @is_reachable.inplace.expression
+    @classmethod
+    def _build_reachable_condition(cls) -> ColumnElement[bool]:
+        return and_(cls.status == UserStatus.ACTIVE, cls.phone.is_not(None))
