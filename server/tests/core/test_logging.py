@@ -5,7 +5,8 @@ import httpx
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from wabi.core.logging import RedactingFormatter, RequestLogMiddleware
+from wabi.core.log_formatter import RedactingFormatter
+from wabi.core.request_log import RequestLogMiddleware
 from wabi.users.models import User
 
 PHONE = "+251911234567"
