@@ -29,6 +29,7 @@ class Connection(Model):
         CheckConstraint("requester_id <> recipient_id", name="distinct_users"),
         Index(None, "requester_id", "created_at"),
         Index(None, "recipient_id", "created_at"),
+        Index(None, "created_at", postgresql_where=text("state = 'requested'")),
         Index(
             "uq_connections_open_pair",
             text("least(requester_id, recipient_id)"),

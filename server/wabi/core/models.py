@@ -62,4 +62,4 @@ class RateLimitEvent(Model):
 
     id: Mapped[PrimaryKey]
     key: Mapped[str]
-    created_at: Mapped[CreationTime]
+    created_at: Mapped[CreationTime] = mapped_column(index=True)

@@ -141,6 +141,7 @@ def upgrade() -> None:
         ["key", "created_at"],
         unique=False,
     )
+    op.create_index(op.f("ix_rate_limit_events_created_at"), "rate_limit_events", ["created_at"])
     op.execute(NOTIFY_SESSION_REVOKED)
     op.execute(NOTIFY_USER_CHANGED)
     op.execute(REVOKE_SESSIONS_ON_PHONE_CHANGE)

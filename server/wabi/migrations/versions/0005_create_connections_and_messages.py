@@ -119,6 +119,12 @@ def upgrade() -> None:
         op.f("ix_connections_job_post_id"), "connections", ["job_post_id"], unique=False
     )
     op.create_index(
+        op.f("ix_connections_created_at"),
+        "connections",
+        ["created_at"],
+        postgresql_where=sa.text("state = 'requested'"),
+    )
+    op.create_index(
         op.f("ix_connections_recipient_id_created_at"),
         "connections",
         ["recipient_id", "created_at"],
