@@ -52,16 +52,25 @@ def draw_case(data, operation, call):
     return case
 
 
+@pytest.fixture
+def unused_calls():
+    """Passes a call on to the next example for as long as its records are unchanged."""
+    return []
+
+
 @pytest.mark.parametrize("route", OPERATIONS)
 @given(data=st.data())
-# Each example creates its own records, so the examples can share the fixtures.
 @settings(max_examples=settings().max_examples // 10, suppress_health_check=list(HealthCheck))
-async def test_response_is_documented_and_no_server_error(factory, server_address, route, data):
-    call = await arrange_call(factory, OPERATIONS[route])
+async def test_response_is_documented_and_no_server_error(
+    factory, server_address, unused_calls, route, data
+):
+    call = unused_calls.pop() if unused_calls else await arrange_call(factory, OPERATIONS[route])
     case = draw_case(data, OPERATIONS[route], call)
 
     response = await asyncio.to_thread(
         case.call, f"http://{server_address}", headers=build_auth_headers(call.token)
     )
+    if case.method == "GET" or response.status_code >= 400:
+        unused_calls.append(call)
 
     case.validate_response(response, checks=CHECKS)

@@ -7,16 +7,19 @@ import pytest
 
 from tests.support.api_document import OPERATIONS
 from tests.support.calls import arrange_call
-from tests.support.factory import build_auth_headers
+from tests.support.factory import WEEKDAY_SCHEDULE, build_auth_headers
 from tests.support.oversized_inputs import OVERSIZED_INPUTS
 from wabi.core.pagination import encode_cursor
 
+JSON_ROUTES = [
+    route for route in OPERATIONS if "application/json" in OPERATIONS[route].get_content()
+]
 JSON_TEXT_FIELDS = sorted(
     {
         (route, name)
-        for route, operation in OPERATIONS.items()
-        for name, schema, _ in operation.list_body_fields()
-        if "application/json" in operation.get_content() and "maxLength" in str(schema)
+        for route in JSON_ROUTES
+        for name, schema, _ in OPERATIONS[route].list_body_fields()
+        if "maxLength" in str(schema)
     }
 )
 PAGED_ROUTES = [
@@ -39,17 +42,46 @@ async def test_refusal_names_the_exceeded_limit(client, factory, name):
     assert OVERSIZED_INPUTS[name].limit_text in response.json()["message"]
 
 
+@pytest.mark.parametrize(
+    "values",
+    [
+        {"schedule": WEEKDAY_SCHEDULE[:1] * 42},
+        {"budget_min": 1, "budget_max": 1_000_000},
+        {"lat": 3, "lng": 32.5},
+        {"lat": 15, "lng": 48},
+        {"notes": "👍" * 500},
+    ],
+    ids=" ".join,
+)
+async def test_input_at_a_limit_is_accepted(client, family, values):
+    request = OPERATIONS["POST /posts"].build_request(values)
+
+    assert (await client.request(**request, headers=family.headers)).status_code == 201
+
+
+@pytest.mark.parametrize("route", JSON_ROUTES)
+async def test_fields_that_the_server_owns_are_ignored(client, factory, dump_tables, route):
+    owned_fields = {"verification": "rejected", "status": "suspended", "ratingCount": 1234567890}
+    call = await arrange_call(factory, OPERATIONS[route])
+    request = OPERATIONS[route].build_request(call.values)
+    request["json"] |= owned_fields
+
+    (await client.request(**request, headers=build_auth_headers(call.token))).raise_for_status()
+
+    stored_text = str(dump_tables())
+    assert [name for name, value in owned_fields.items() if str(value) in stored_text] == []
+
+
 @pytest.mark.parametrize("text", ["a\0", "a\ud83d"], ids=["NUL", "unpaired surrogate"])
 @pytest.mark.parametrize(("route", "field_name"), JSON_TEXT_FIELDS)
 async def test_text_that_postgresql_cannot_store_is_refused(
-    client, factory, helper, route, field_name, text
+    client, factory, route, field_name, text
 ):
     call = await arrange_call(factory, OPERATIONS[route])
     request = OPERATIONS[route].build_request(call.values)
     # httpx cannot encode an unpaired surrogate, whereas `json.dumps` escapes it.
     content = json.dumps(request.pop("json") | {field_name: text})
-    token = helper.token if field_name == "bio" else call.token
-    headers = build_auth_headers(token) | {"Content-Type": "application/json"}
+    headers = build_auth_headers(call.token) | {"Content-Type": "application/json"}
 
     response = await client.request(**request, content=content, headers=headers)
 

@@ -47,7 +47,7 @@ async def arrange_call(factory, operation):
             return await _arrange_photo(factory)
         case "listBlocks" | "unblockUser" | "listReports":
             return await _arrange_block_and_report(factory)
-        case "rankPosts":
+        case "rankPosts" | "getPost" | "saveProfile":
             return await _arrange_connection(factory, caller_role="helper")
         case "requestConnection":
             return await _arrange_connection(factory, state="ended")
