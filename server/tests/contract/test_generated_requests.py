@@ -52,6 +52,16 @@ def draw_case(data, operation, call):
     return case
 
 
+def test_every_route_documents_its_refusals_as_json():
+    media_types = {
+        media_type
+        for operation in OPERATIONS.values()
+        for media_type in operation.definition["responses"]["4XX"]["content"]
+    }
+
+    assert media_types == {"application/json"}
+
+
 @pytest.fixture
 def unused_calls():
     """Passes a call on to the next example for as long as its records are unchanged."""

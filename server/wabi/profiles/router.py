@@ -67,7 +67,12 @@ async def delete_photo(
     return await photos.delete_photo(session, storage=resources.storage, user=user)
 
 
-@router.get("/users/{user_id}/photo", response_class=JpegResponse)
+@router.get(
+    "/users/{user_id}/photo",
+    # With `JpegResponse` here, the refusals would be documented as images too.
+    response_class=Response,
+    responses={200: {"content": {JpegResponse.media_type: {}}}},
+)
 async def get_photo(
     user_id: UUID,
     session: RequestSession,
