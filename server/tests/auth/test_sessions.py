@@ -1,7 +1,5 @@
 from datetime import timedelta
 
-from tests.support.factory import build_auth_headers
-
 
 async def test_sign_out_revokes_the_token(client, factory):
     user = await factory.create_user()
@@ -12,12 +10,12 @@ async def test_sign_out_revokes_the_token(client, factory):
     assert (response.status_code, response.json()["error"]) == (401, "invalid_token")
 
 
-async def test_sign_out_keeps_other_phones_signed_in(client, factory, request_code, verify_code):
+async def test_sign_out_keeps_other_phones_signed_in(client, factory):
     user = await factory.create_user()
-    other_sign_in = await verify_code(user.phone, await request_code(user.phone))
+    other_phone = await factory.create_second_session(user)
     await client.post("/auth/sign-out", headers=user.headers)
 
-    response = await client.get("/me", headers=build_auth_headers(other_sign_in.json()["token"]))
+    response = await client.get("/me", headers=other_phone.headers)
 
     assert response.status_code == 200
 

@@ -16,9 +16,7 @@ async def test_new_number_gets_no_user(request_code, verify_code):
     assert (response.json()["isNew"], response.json()["user"]) == (True, None)
 
 
-async def test_returning_number_gets_its_user(factory, request_code, verify_code):
-    helper = await factory.create_helper()
-
+async def test_returning_number_gets_its_user(helper, request_code, verify_code):
     response = await verify_code(helper.phone, await request_code(helper.phone))
 
     assert (response.json()["isNew"], response.json()["user"]["id"]) == (False, str(helper.id))

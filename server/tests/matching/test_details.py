@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.listings import list_helpers, list_posts
 from wabi.core.clock import get_current_time
 
 MATCH_FIELD_NAMES = ("score", "distanceKm", "scoreBreakdown")
@@ -18,10 +19,8 @@ async def post(factory, family):
     return await factory.create_post(family, lat=9.11, notes="Two children")
 
 
-async def test_lists_and_details_give_the_same_match(
-    client, family, helper, post, list_helpers, list_posts
-):
-    items = await list_helpers(family, post) + await list_posts(helper)
+async def test_lists_and_details_give_the_same_match(client, family, helper, post):
+    items = await list_helpers(client, family, post) + await list_posts(client, helper)
     details = [
         await client.get(f"/users/{helper.id}?postId={post.id}", headers=family.headers),
         await client.get(f"/users/{family.id}?postId={post.id}", headers=helper.headers),

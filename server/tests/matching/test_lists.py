@@ -2,13 +2,13 @@ from random import Random
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 
 from dev.synthetic_records import (
     generate_family_profile,
     generate_helper_profile,
     generate_post,
 )
+from tests.support.listings import list_helpers, list_posts
 from wabi.core.pagination import PAGE_SIZE, encode_cursor
 
 
@@ -21,24 +21,6 @@ async def fetch_page(request, client, factory):
     return lambda **params: client.get(
         path, params={"postId": str(post.id), **params}, headers=viewer.headers
     )
-
-
-@pytest.fixture
-def count_queries(resources):
-    statements = []
-    event.listen(
-        resources.database.engine.sync_engine,
-        "before_cursor_execute",
-        lambda statement, **_: statements.append(statement),
-        named=True,
-    )
-
-    async def count_during(request):
-        statements.clear()
-        (await request).raise_for_status()
-        return len(statements)
-
-    return count_during
 
 
 async def test_query_count_is_independent_of_the_page_size(
@@ -85,27 +67,25 @@ async def test_rejects_an_invalid_cursor(fetch_page, cursor):
 @pytest.mark.parametrize(
     ("name", "value"), [("service", "driving"), ("maxKm", "-1"), ("maxKm", "nan"), ("maxKm", "inf")]
 )
-async def test_rejects_an_invalid_filter(client, factory, name, value):
-    helper = await factory.create_helper()
-
+async def test_rejects_an_invalid_filter(client, helper, name, value):
     response = await client.get("/posts", params={name: value}, headers=helper.headers)
 
     assert (response.status_code, list(response.json()["fields"])) == (422, [name])
 
 
-async def test_unverified_family_browses_helpers_without_photos(factory, list_helpers):
+async def test_unverified_family_browses_helpers_without_photos(client, factory):
     family = await factory.create_family(verification="none")
     await factory.create_helper(photo_path="photos/a/b")
 
-    [match] = await list_helpers(family, await factory.create_post(family))
+    [match] = await list_helpers(client, family, await factory.create_post(family))
 
     assert (match["helper"]["photoUrl"], match["helper"]["thumbnailUrl"]) == (None, None)
 
 
-async def test_unverified_helper_browses_posts_without_photos(factory, list_posts):
+async def test_unverified_helper_browses_posts_without_photos(client, factory):
     await factory.create_post(await factory.create_family(photo_path="photos/a/b"))
 
-    [match] = await list_posts(await factory.create_helper(verification="none"))
+    [match] = await list_posts(client, await factory.create_helper(verification="none"))
 
     assert (match["family"]["photoUrl"], match["family"]["thumbnailUrl"]) == (None, None)
 
@@ -132,21 +112,20 @@ async def test_posts_are_ranked_only_for_a_helper_profile(client, factory, role,
     assert (response.status_code, response.json()["error"]) == (403, expected_code)
 
 
-async def test_new_family_rating_reorders_existing_posts(factory, sql, list_posts):
-    family = await factory.create_family()
+async def test_new_family_rating_reorders_existing_posts(client, factory, family, sql):
     older_post = await factory.create_post(family)
     await factory.create_post(await factory.create_family(rating_avg=4))
 
     sql.execute("UPDATE family_profiles SET rating_avg = 5 WHERE user_id = %s", [family.id])
 
-    match, _ = await list_posts(await factory.create_helper())
+    match, _ = await list_posts(client, await factory.create_helper())
     assert match["post"]["id"] == str(older_post.id)
 
 
-async def test_new_post_ranks_by_the_rating_of_its_family(factory, list_posts):
+async def test_new_post_ranks_by_the_rating_of_its_family(client, factory):
     older_post = await factory.create_post(await factory.create_family(rating_avg=5))
     await factory.create_post(await factory.create_family(rating_avg=4))
 
-    match, _ = await list_posts(await factory.create_helper())
+    match, _ = await list_posts(client, await factory.create_helper())
 
     assert match["post"]["id"] == str(older_post.id)

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.listings import list_helpers
+
 # A degree of latitude is 111.2 km, and the factory's records are at latitude 9.
 LAT_AT_3_KM = 9.027
 
@@ -9,27 +11,28 @@ def build_schedule(*intervals):
 
 
 @pytest.fixture
-def get_match(factory, list_helpers):
+def get_match(client, factory):
     """Return the list item of a helper and a post that match fully, apart from the overrides."""
 
     async def create_and_rank(post_columns, helper_columns):
         family = await factory.create_family()
         post = await factory.create_post(family, **post_columns)
         await factory.create_helper(**helper_columns)
-        [match] = await list_helpers(family, post)
+        [match] = await list_helpers(client, family, post)
         return match
 
     return create_and_rank
 
 
-async def test_acceptance_check_4_full_match_at_3_km_scores_98_and_is_first(factory, list_helpers):
-    family = await factory.create_family()
+async def test_acceptance_check_4_full_match_at_3_km_scores_98_and_is_first(
+    client, factory, family
+):
     post = await factory.create_post(family)
     helper = await factory.create_helper(lat=LAT_AT_3_KM)
     await factory.create_helper(services=["cooking"], rating_avg=5)
     await factory.create_helper(wage_min=8000, wage_max=9000, rating_avg=5)
 
-    match, *_ = await list_helpers(family, post)
+    match, *_ = await list_helpers(client, family, post)
 
     assert (match["helper"]["id"], match["score"], match["distanceKm"]) == (str(helper.id), 98, 3)
 
@@ -127,8 +130,7 @@ async def test_budget_gap_is_negative_for_a_wage_below_the_budget(get_match):
 
 
 @pytest.mark.parametrize(("wage", "expected_scores"), [(7200, [20]), (7201, [])])
-async def test_hides_a_score_below_20(factory, list_helpers, wage, expected_scores):
-    family = await factory.create_family()
+async def test_hides_a_score_below_20(client, factory, family, wage, expected_scores):
     post = await factory.create_post(family)
     await factory.create_helper(
         services=["other"],
@@ -138,7 +140,7 @@ async def test_hides_a_score_below_20(factory, list_helpers, wage, expected_scor
         wage_max=wage,
     )
 
-    matches = await list_helpers(family, post)
+    matches = await list_helpers(client, family, post)
 
     assert [match["score"] for match in matches] == expected_scores
 

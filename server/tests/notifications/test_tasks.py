@@ -1,11 +1,9 @@
 import asyncio
-from dataclasses import replace
 from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
 
-from wabi.auth.service import issue_token
 from wabi.notifications.models import NotificationType
 from wabi.notifications.payloads import build_push_payload
 from wabi.notifications.push_gateway import PushDeliveryError, PushPayload
@@ -52,10 +50,10 @@ def test_every_type_has_its_own_text_in_every_language():
     assert len(bodies) == len(NotificationType) * len(Language)
 
 
-async def test_sends_to_each_signed_in_device(resources, recipient, register_device, push_gateway):
-    async with resources.database.open_transaction() as session:
-        sign_in = await issue_token(session, settings=resources.settings, phone=recipient.phone)
-    await register_device(replace(recipient, token=sign_in.token), "device-2")
+async def test_sends_to_each_signed_in_device(
+    resources, factory, recipient, register_device, push_gateway
+):
+    await register_device(await factory.create_second_session(recipient), "device-2")
     await queue_push(resources, recipient)
 
     await send_pending_notifications(resources)

@@ -65,25 +65,20 @@ async def test_requires_a_family_profile(client, factory, role, expected_code):
         ("notes", "a" * 501, "text_too_long"),
     ],
 )
-async def test_names_the_invalid_field(client, factory, field_name, value, expected_code):
-    family = await factory.create_family()
-
+async def test_names_the_invalid_field(client, family, field_name, value, expected_code):
     response = await create_post(client, family, **{field_name: value})
 
     assert response.json()["fields"] == {field_name: expected_code}
 
 
-async def test_accepts_10_of_15_parallel_posts(client, factory):
-    family = await factory.create_family()
-
+async def test_accepts_10_of_15_parallel_posts(client, family):
     responses = await asyncio.gather(*(create_post(client, family) for _ in range(15)))
 
     assert Counter(response.status_code for response in responses) == {201: 10, 409: 5}
 
 
 @pytest.mark.parametrize(("state", "expected_code"), [("paused", "post_limit"), ("closed", None)])
-async def test_limit_counts_only_unclosed_posts(client, factory, state, expected_code):
-    family = await factory.create_family()
+async def test_limit_counts_only_unclosed_posts(client, factory, family, state, expected_code):
     for _ in range(10):
         await factory.create_post(family, state=state)
 
@@ -92,8 +87,7 @@ async def test_limit_counts_only_unclosed_posts(client, factory, state, expected
     assert response.json().get("error") == expected_code
 
 
-async def test_update_replaces_the_fields_and_keeps_the_state(client, factory):
-    family = await factory.create_family()
+async def test_update_replaces_the_fields_and_keeps_the_state(client, factory, family):
     post = await factory.create_post(family, state="paused")
 
     await client.put(f"/posts/{post.id}", json=POST_BODY, headers=family.headers)
@@ -102,8 +96,7 @@ async def test_update_replaces_the_fields_and_keeps_the_state(client, factory):
     assert saved_post.items() >= (POST_BODY | {"state": "paused"}).items()
 
 
-async def test_update_rejects_a_closed_post(client, factory):
-    family = await factory.create_family()
+async def test_update_rejects_a_closed_post(client, factory, family):
     post = await factory.create_post(family, state="closed")
 
     response = await client.put(f"/posts/{post.id}", json=POST_BODY, headers=family.headers)

@@ -1,12 +1,13 @@
 import asyncio
 from io import BytesIO
-from pathlib import Path
 from random import Random
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import Image
 
-from tests.support.images import create_image_bytes
+from tests.support.images import create_camera_photo, create_image_bytes
+from tests.support.own_user import upload_photo
+from tests.support.storage import list_stored_files
 from wabi.core.images import MAX_IMAGE_BYTES
 from wabi.profiles.photos import THUMBNAIL_SIDE
 
@@ -16,18 +17,9 @@ async def photo_url(client, helper):
     return (await upload_photo(client, helper)).json()["profile"]["photoUrl"]
 
 
-async def upload_photo(client, user, content=None):
-    files = {"photo": ("photo.jpg", create_image_bytes() if content is None else content)}
-    return await client.put("/me/photo", files=files, headers=user.headers)
-
-
 async def upload_and_download(client, user, content, url_field_name="photoUrl"):
     url = (await upload_photo(client, user, content)).json()["profile"][url_field_name]
     return (await client.get(url, headers=user.headers)).raise_for_status().content
-
-
-def list_stored_files(settings):
-    return sorted(path.name for path in Path(settings.storage_url).rglob("*.jpg"))
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
@@ -41,11 +33,7 @@ async def test_serves_a_reduced_jpeg(client, helper, image_format):
 
 
 async def test_serves_the_photo_upright_and_without_metadata(client, helper):
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
-    exif[ExifTags.Base.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N"}
-
-    content = await upload_and_download(client, helper, create_image_bytes((64, 48), exif=exif))
+    content = await upload_and_download(client, helper, create_camera_photo())
 
     image = Image.open(BytesIO(content))
     assert (image.size, dict(image.getexif())) == ((48, 64), {})
@@ -87,7 +75,7 @@ async def test_replacement_changes_the_url(client, helper, photo_url):
 async def test_parallel_replacements_leave_the_files_of_one_photo(client, settings, helper):
     await asyncio.gather(*(upload_photo(client, helper) for _ in range(4)))
 
-    assert list_stored_files(settings) == ["full.jpg", "thumbnail.jpg"]
+    assert [path.name for path in list_stored_files(settings)] == ["full.jpg", "thumbnail.jpg"]
 
 
 @pytest.mark.usefixtures("photo_url")

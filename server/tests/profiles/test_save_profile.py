@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.factory import WEEKDAY_SCHEDULE
+from tests.support.own_user import get_own_user
 
 AREA = {"lat": 9.015, "lng": 38.76, "areaName": "Kirkos"}
 FAMILY_BODY = {**AREA, "displayName": "ሐና ተ.", "householdSize": 5}
@@ -30,13 +31,11 @@ async def test_creates_the_profile_of_an_unverified_user(client, factory, role, 
 
     await save_profile(client, user, body)
 
-    profile = (await client.get("/me", headers=user.headers)).json()["profile"]
+    profile = (await get_own_user(client, user))["profile"]
     assert profile.items() >= body.items()
 
 
-async def test_replaces_the_editable_fields(client, factory):
-    helper = await factory.create_helper()
-
+async def test_replaces_the_editable_fields(client, helper):
     response = await save_profile(client, helper, HELPER_BODY)
 
     assert response.json()["profile"].items() >= HELPER_BODY.items()
@@ -45,23 +44,20 @@ async def test_replaces_the_editable_fields(client, factory):
 @pytest.mark.parametrize("field_name", ["ratingAvg", "ratingCount", "photoUrl", "createdAt"])
 async def test_keeps_a_field_that_the_server_owns(client, factory, field_name):
     helper = await factory.create_helper(rating_avg=3.5, rating_count=2, photo_path="photos/a/b")
-    expected = (await client.get("/me", headers=helper.headers)).json()["profile"][field_name]
+    expected = (await get_own_user(client, helper))["profile"][field_name]
 
     response = await save_profile(client, helper, HELPER_BODY | {field_name: 5})
 
     assert response.json()["profile"][field_name] == expected
 
 
-async def test_snaps_coordinates_to_the_grid(client, factory, sql):
-    family = await factory.create_family()
-
+async def test_snaps_coordinates_to_the_grid(client, family, sql):
     await save_profile(client, family, FAMILY_BODY | {"lat": 9.01372, "lng": 38.76181})
 
     assert sql.execute("SELECT lat, lng FROM family_profiles").fetchone() == (9.015, 38.76)
 
 
-async def test_stores_a_repeated_service_once(client, factory):
-    helper = await factory.create_helper()
+async def test_stores_a_repeated_service_once(client, helper):
     body = HELPER_BODY | {"services": ["laundry", "cooking", "laundry"]}
 
     response = await save_profile(client, helper, body)
@@ -101,26 +97,20 @@ async def test_accepts_parallel_first_saves(client, factory):
         ("lat", "NaN", "out_of_range"),
     ],
 )
-async def test_names_only_the_invalid_field(client, factory, field_name, value, expected_code):
-    helper = await factory.create_helper()
-
+async def test_names_only_the_invalid_field(client, helper, field_name, value, expected_code):
     response = await save_profile(client, helper, HELPER_BODY | {field_name: value})
 
     assert (response.status_code, response.json()["fields"]) == (422, {field_name: expected_code})
 
 
-async def test_validates_by_the_role_of_the_caller(client, factory):
-    family = await factory.create_family()
-
+async def test_validates_by_the_role_of_the_caller(client, family):
     response = await save_profile(client, family, HELPER_BODY)
 
     assert response.json()["fields"] == {"householdSize": "required"}
 
 
 @pytest.mark.parametrize("body", [None, [], "text", 7])
-async def test_rejects_a_body_that_is_no_object(client, factory, body):
-    family = await factory.create_family()
-
+async def test_rejects_a_body_that_is_no_object(client, family, body):
     response = await save_profile(client, family, body)
 
     assert response.status_code == 422

@@ -9,17 +9,17 @@ from wabi.core.clock import get_current_time
 def create_old_connection(factory):
     """Create a connection that was accepted 25 hours ago."""
 
-    async def create(requester, recipient, state="active", **columns):
+    async def create_record(requester, recipient, state="active", **columns):
         columns.setdefault("responded_at", get_current_time() - timedelta(hours=25))
         return await factory.create_connection(requester, recipient, state, **columns)
 
-    return create
+    return create_record
 
 
 @pytest.fixture
 def post_review(client):
-    async def post(author, connection, stars=4, **fields):
+    async def send_request(author, connection, stars=4, **fields):
         body = {"connectionId": str(connection.id), "stars": stars, **fields}
         return await client.post("/reviews", json=body, headers=author.headers)
 
-    return post
+    return send_request

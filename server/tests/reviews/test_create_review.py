@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from tests.support.ratings import get_rating
+from tests.support.own_user import get_rating
 from wabi.core.clock import get_current_time
 
 

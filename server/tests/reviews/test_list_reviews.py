@@ -3,11 +3,11 @@ import pytest
 
 @pytest.fixture
 def list_reviews(client, helper):
-    async def get(viewer, **params):
+    async def send_request(viewer, **params):
         path = f"/users/{helper.id}/reviews"
         return await client.get(path, params=params, headers=viewer.headers)
 
-    return get
+    return send_request
 
 
 async def test_shows_the_content_and_the_name_of_the_author(factory, family, helper, list_reviews):

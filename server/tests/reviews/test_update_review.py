@@ -3,16 +3,16 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.ratings import get_rating
+from tests.support.own_user import get_rating
 
 
 @pytest.fixture
 def put_review(client):
-    async def put(author, review, stars):
+    async def send_request(author, review, stars):
         body = {"stars": stars}
         return await client.put(f"/reviews/{review.id}", json=body, headers=author.headers)
 
-    return put
+    return send_request
 
 
 async def test_an_edit_within_7_days_changes_the_rating(

@@ -7,11 +7,11 @@ from tests.support.listings import list_matched_helper_ids, list_matched_post_id
 
 @pytest.fixture
 def post_block(client):
-    async def post(blocker, blocked):
+    async def send_request(blocker, blocked):
         body = {"blockedId": str(blocked.id)}
         return await client.post("/blocks", json=body, headers=blocker.headers)
 
-    return post
+    return send_request
 
 
 async def list_blocks(client, user):

@@ -7,9 +7,9 @@ import psycopg
 import pytest
 
 from tests.support.listings import list_matched_helper_ids
-from tests.support.ratings import get_rating
+from tests.support.own_user import get_own_user, get_rating
 from tests.support.sockets import open_socket
-from tests.support.verification import BORDERLINE_ID_NUMBER, Applicant
+from tests.support.verification import BORDERLINE_ID_NUMBER
 
 MODERATION_GUIDE = (Path(__file__).parents[3] / "docs" / "moderation.md").read_text("utf-8")
 
@@ -26,28 +26,24 @@ def run_statement(sql):
 
 
 @pytest.fixture
-def create_applicant(client, resources, factory):
+def create_checked_user(create_applicant):
     """Create a user who has completed one verification attempt."""
 
-    async def create(**fields):
-        user = await factory.create_user()
-        await Applicant(client, resources, user).complete_attempt(**fields)
-        return user
+    async def create_and_check(**fields):
+        applicant = await create_applicant()
+        await applicant.complete_attempt(**fields)
+        return applicant
 
-    return create
-
-
-async def get_own_user(client, user):
-    return (await client.get("/me", headers=user.headers)).json()
+    return create_and_check
 
 
 async def test_the_queue_has_open_reports_and_undecided_verifications(
-    factory, family, helper, create_applicant, run_statement
+    factory, family, helper, create_checked_user, run_statement
 ):
     await factory.create_report(family, helper)
     await factory.create_report(helper, family, state="dismissed")
-    await create_applicant()
-    applicant = await create_applicant(id_number=BORDERLINE_ID_NUMBER)
+    await create_checked_user()
+    applicant = await create_checked_user(id_number=BORDERLINE_ID_NUMBER)
 
     rows = run_statement("List the queue")
 
@@ -133,9 +129,9 @@ async def test_restoring_a_user_accepts_requests_again(client, helper, run_state
     ],
 )
 async def test_deciding_a_verification_updates_the_user(
-    client, create_applicant, run_statement, heading, expected
+    client, create_checked_user, run_statement, heading, expected
 ):
-    applicant = await create_applicant(id_number=BORDERLINE_ID_NUMBER)
+    applicant = await create_checked_user(id_number=BORDERLINE_ID_NUMBER)
     [row] = run_statement("List the queue")
 
     run_statement(heading, verification_id=row.id, reason="face_mismatch")
@@ -145,10 +141,10 @@ async def test_deciding_a_verification_updates_the_user(
 
 
 async def test_a_moved_account_signs_in_with_the_new_number(
-    client, create_applicant, run_statement, sms_sender
+    client, create_checked_user, run_statement, sms_sender
 ):
-    old_account = await create_applicant()
-    phone = (await create_applicant()).phone
+    old_account = await create_checked_user()
+    phone = (await create_checked_user()).phone
     [holder] = run_statement("Find the account that holds the ID", phone=phone)
 
     run_statement("Move an account to a new number", user_id=holder.id, phone=phone)
@@ -165,16 +161,16 @@ async def test_moving_an_account_signs_out_the_lost_phone(client, helper, run_st
     assert (await get_own_user(client, helper))["error"] == "invalid_token"
 
 
-async def test_a_released_id_verifies_a_new_account(client, create_applicant, run_statement):
-    old_account = await create_applicant()
+async def test_a_released_id_verifies_a_new_account(client, create_checked_user, run_statement):
+    old_account = await create_checked_user()
     await client.delete("/me", headers=old_account.headers)
 
     run_statement("Release the ID of a deleted account", user_id=old_account.id)
 
-    assert (await get_own_user(client, await create_applicant()))["verification"] == "verified"
+    assert (await get_own_user(client, await create_checked_user()))["verification"] == "verified"
 
 
-async def test_the_id_of_an_existing_account_is_not_released(create_applicant, run_statement):
-    account = await create_applicant()
+async def test_the_id_of_an_existing_account_is_not_released(create_checked_user, run_statement):
+    account = await create_checked_user()
 
     assert run_statement("Release the ID of a deleted account", user_id=account.id).rowcount == 0

@@ -1,6 +1,6 @@
 from unittest.mock import patch
 
-from tests.support.verification import BORDERLINE_ID_NUMBER, Applicant
+from tests.support.verification import BORDERLINE_ID_NUMBER
 from wabi.safety.moderator_mailer import MailDeliveryError
 from wabi.safety.tasks import notify_moderators
 
@@ -17,12 +17,12 @@ async def test_mails_only_the_id_of_a_new_report(
 
 
 async def test_mails_only_verifications_that_need_review(
-    client, resources, factory, moderator_mailer, sql
+    resources, create_applicant, moderator_mailer, sql
 ):
-    borderline = Applicant(client, resources, await factory.create_user())
+    borderline = await create_applicant()
     await borderline.complete_attempt(BORDERLINE_ID_NUMBER)
     [verification] = sql.execute("SELECT id FROM verifications")
-    await Applicant(client, resources, await factory.create_user()).submit_verification()
+    await (await create_applicant()).submit_verification()
 
     await notify_moderators(resources)
 

@@ -10,11 +10,11 @@ from tests.support.listings import list_matched_helper_ids, list_matched_post_id
 
 @pytest.fixture
 def post_report(client):
-    async def post(reporter, subject, **fields):
+    async def send_request(reporter, subject, **fields):
         body = {"subjectId": str(subject.id), "reason": "harassment", **fields}
         return await client.post("/reports", json=body, headers=reporter.headers)
 
-    return post
+    return send_request
 
 
 async def test_acceptance_check_12_the_third_reporter_hides_the_helper(

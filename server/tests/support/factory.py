@@ -1,7 +1,7 @@
 """Creates committed records directly, so that a test calls the API only for its own action."""
 
 import itertools
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from uuid import UUID
 
@@ -72,6 +72,13 @@ class Factory:
         async with self.resources.database.open_transaction() as session:
             token = await start_session(session, settings=self.resources.settings, user=user)
         return SignedInUser(user.id, phone, token)
+
+    async def create_second_session(self, user):
+        """Return `user` as signed in on another phone."""
+        async with self.resources.database.open_transaction() as session:
+            record = await session.get_one(User, user.id)
+            token = await start_session(session, settings=self.resources.settings, user=record)
+        return replace(user, token=token)
 
     async def create_helper(self, verification="verified", language="en", **profile_columns):
         user = await self.create_user("helper", verification, language)

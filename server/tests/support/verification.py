@@ -1,7 +1,7 @@
-from pathlib import Path
-
-from tests.support.images import create_image_bytes
+from tests.support.images import BLANK_IMAGE
 from tests.support.jobs import run_queued_jobs
+from tests.support.own_user import get_own_user
+from tests.support.storage import list_stored_files
 
 # FakeIdChecker decides by the last four digits.
 PASSING_ID_NUMBER = "735192846075"
@@ -11,8 +11,6 @@ BORDERLINE_ID_NUMBER = "735192840003"
 ISSUER_CODE_ID_NUMBER = "735192840004"
 OUTAGE_ID_NUMBER = "735192840005"
 
-BLANK_IMAGE = create_image_bytes()
-
 
 class Applicant:
     """Calls the verification routes as one signed-in user."""
@@ -21,6 +19,7 @@ class Applicant:
         self.client = client
         self.resources = resources
         self.id = user.id
+        self.phone = user.phone
         self.headers = user.headers
 
     async def submit_verification(
@@ -64,8 +63,7 @@ class Applicant:
         return (await self.client.get("/verification/status", headers=self.headers)).json()
 
     async def get_own_user(self):
-        return (await self.client.get("/me", headers=self.headers)).json()
+        return await get_own_user(self.client, self)
 
     def list_stored_files(self):
-        directory = Path(self.resources.settings.storage_url, "verifications", str(self.id))
-        return sorted(path for path in directory.rglob("*") if path.is_file())
+        return list_stored_files(self.resources.settings, f"verifications/{self.id}")

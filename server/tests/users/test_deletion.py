@@ -2,8 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.images import create_image_bytes
-from tests.support.ratings import get_rating
+from tests.support.own_user import get_rating, upload_photo
 from tests.support.sockets import open_socket
 from tests.support.storage import list_stored_files, patch_storage_to_fail
 from tests.support.verification import MISMATCHING_ID_NUMBER, Applicant
@@ -28,11 +27,6 @@ async def account(request, client, resources, factory):
     device = {"token": "device-1", "platform": "ios"}
     (await client.put("/me/device-token", json=device, headers=user.headers)).raise_for_status()
     return user
-
-
-async def upload_photo(client, user):
-    files = {"photo": ("photo.jpg", create_image_bytes())}
-    return await client.put("/me/photo", files=files, headers=user.headers)
 
 
 async def create_message(factory, sender, recipient):
@@ -79,10 +73,10 @@ async def test_deletes_every_file_of_the_user_and_no_other(client, account, help
     assert {path.parents[1].name for path in list_stored_files(settings)} == {str(helper.id)}
 
 
-async def test_the_id_stays_reserved(client, resources, factory, account):
+async def test_the_id_stays_reserved(client, account, applicant):
     await client.delete("/me", headers=account.headers)
 
-    status = await Applicant(client, resources, await factory.create_user()).complete_attempt()
+    status = await applicant.complete_attempt()
 
     assert status["reason"] == "id_already_registered"
 

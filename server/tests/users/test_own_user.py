@@ -1,3 +1,6 @@
+from tests.support.own_user import get_own_user
+
+
 async def test_includes_the_profile(client, factory):
     helper = await factory.create_helper(display_name="Chaltu D.")
 
@@ -6,8 +9,7 @@ async def test_includes_the_profile(client, factory):
     assert response.json()["profile"]["displayName"] == "Chaltu D."
 
 
-async def test_tells_an_auto_paused_user(client, factory):
-    helper = await factory.create_helper()
+async def test_tells_an_auto_paused_user(client, factory, helper):
     await factory.create_auto_pause_reports(helper)
 
     response = await client.get("/me", headers=helper.headers)
@@ -20,7 +22,7 @@ async def test_saves_the_language(client, factory):
 
     await client.patch("/me", json={"language": "ti"}, headers=user.headers)
 
-    assert (await client.get("/me", headers=user.headers)).json()["language"] == "ti"
+    assert (await get_own_user(client, user))["language"] == "ti"
 
 
 async def test_changes_only_the_given_notification_settings(client, factory):
@@ -29,13 +31,13 @@ async def test_changes_only_the_given_notification_settings(client, factory):
 
     await client.patch("/me", json=body, headers=user.headers)
 
-    toggles = (await client.get("/me", headers=user.headers)).json()["notificationSettings"]
+    toggles = (await get_own_user(client, user))["notificationSettings"]
     assert toggles == {"requests": False, "messages": False, "verification": True}
 
 
 async def test_ignores_fields_that_the_server_owns(client, factory):
     user = await factory.create_helper(verification="none")
-    expected = (await client.get("/me", headers=user.headers)).json()
+    expected = await get_own_user(client, user)
     body = {"verification": "verified", "status": "suspended", "role": "family", "ratingAvg": 5}
 
     response = await client.patch("/me", json=body, headers=user.headers)

@@ -49,7 +49,6 @@ async def start_blocked_runs(resources, run_count):
 async def test_acceptance_check_2_pass_shows_the_badge_and_enables_connect(
     applicant, client, factory, resources
 ):
-    """acceptance check 2: a pending user who passes is verified and can connect."""
     request = {"recipientId": str((await factory.create_family()).id)}
     await applicant.submit_verification()
     refusal = await client.post("/connections", json=request, headers=applicant.headers)

@@ -4,9 +4,9 @@ from unittest.mock import AsyncMock
 import pytest
 
 from dev.fake_id_checker import ISSUER_CODE
+from tests.support.images import BLANK_IMAGE
 from tests.support.jobs import run_queued_jobs
 from tests.support.verification import (
-    BLANK_IMAGE,
     BORDERLINE_ID_NUMBER,
     ISSUER_CODE_ID_NUMBER,
     MISMATCHING_ID_NUMBER,

@@ -4,10 +4,10 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from tests.support.images import BLANK_IMAGE
 from tests.support.jobs import run_queued_jobs
 from tests.support.storage import patch_storage_to_fail
 from tests.support.verification import (
-    BLANK_IMAGE,
     MISMATCHING_ID_NUMBER,
     OUTAGE_ID_NUMBER,
     PASSING_ID_NUMBER,
@@ -144,7 +144,6 @@ async def test_submission_is_refused_for_a_suspended_user(applicant, sql):
 
 
 async def test_acceptance_check_3_fourth_attempt_is_blocked_with_the_next_time(applicant):
-    """acceptance check 3: after 3 failed attempts the refusal gives the next allowed time."""
     first_status, _, last_status = await fail_attempts(applicant, 3)
 
     response = await applicant.submit_verification()

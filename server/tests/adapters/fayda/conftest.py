@@ -5,7 +5,8 @@ from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption,
 
 from tests.fakes import fayda_issuer
 from tests.fakes.fayda_records import generate_key_pair
-from tests.support.verification import BLANK_IMAGE, PASSING_ID_NUMBER
+from tests.support.images import BLANK_IMAGE
+from tests.support.verification import PASSING_ID_NUMBER
 from wabi.adapters.fayda.settings import FaydaSettings
 
 

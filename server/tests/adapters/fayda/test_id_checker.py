@@ -14,7 +14,7 @@ from tests.fakes.fayda_issuer import ISSUER_CODE
 from tests.support.faces import read_face_fixture, read_genuine_submission
 from tests.support.jobs import run_queued_jobs
 from tests.support.polling import wait_until
-from tests.support.verification import PASSING_ID_NUMBER, Applicant
+from tests.support.verification import PASSING_ID_NUMBER
 from wabi.adapters.fayda.connection import PROBE_INTERVAL
 from wabi.adapters.fayda_id_checker import FaydaIdChecker
 from wabi.verification.id_checker import PASSED
@@ -25,11 +25,6 @@ UNKNOWN_ID_NUMBER = "111122223333"
 @pytest.fixture
 def id_checker(fayda_settings):
     return FaydaIdChecker(fayda_settings)
-
-
-@pytest.fixture
-async def applicant(client, resources, factory):
-    return Applicant(client, resources, await factory.create_user())
 
 
 @pytest.fixture
