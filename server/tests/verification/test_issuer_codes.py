@@ -7,6 +7,7 @@ import pytest
 
 from dev.fake_id_checker import ISSUER_CODE
 from tests.support.jobs import run_queued_jobs, take_queued_jobs
+from tests.support.storage import patch_storage_to_fail
 from tests.support.verification import ISSUER_CODE_ID_NUMBER, OUTAGE_ID_NUMBER, PASSING_ID_NUMBER
 from wabi.verification.decisions import requeue_undecided_verifications
 from wabi.verification.id_checker import IssuerUnavailableError
@@ -120,6 +121,15 @@ async def test_resubmission_replaces_the_submission_and_its_images(applicant):
 
     assert (status["result"], status["remainingAttempts"]) == ("pass", 2)
     assert not any(path.exists() for path in replaced_files)
+
+
+async def test_failed_resubmission_keeps_the_images(applicant):
+    expected_files = applicant.list_stored_files()
+
+    with patch_storage_to_fail("pipe_file"):
+        await applicant.submit_verification(PASSING_ID_NUMBER)
+
+    assert applicant.list_stored_files() == expected_files
 
 
 async def test_parallel_requests_stop_at_five_codes_a_day(applicant):

@@ -34,8 +34,7 @@ async def submit_verification(
     )
 
     async with resources.database.open_transaction() as session:
-        if replaced_submission := await _lock_for_new_attempt(session, user_id):
-            await delete_submission(session, resources=resources, verification=replaced_submission)
+        replaced_submission = await _lock_for_new_attempt(session, user_id)
         verification = Verification(
             id=uuid4(),
             user_id=user_id,
@@ -43,6 +42,9 @@ async def submit_verification(
             dob=submission.dob,
         )
         await ImageStore(resources.settings).save_images(verification, images)
+        # Only now, so that a storage failure above keeps the earlier submission's images.
+        if replaced_submission:
+            await delete_submission(session, resources=resources, verification=replaced_submission)
         apply_issuer_transaction(
             session, resources=resources, verification=verification, transaction=transaction
         )
