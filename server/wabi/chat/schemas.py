@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from wabi.core.schemas import Schema
+from wabi.core.schemas import InputSchema, Schema
 
 MAX_SEQUENCE_NUMBER = 2**31 - 1
 
@@ -22,7 +22,7 @@ class MessageResponse(Schema):
     read_at: datetime | None
 
 
-class MessageQuery(Schema):
+class MessageQuery(InputSchema):
     after: SequenceNumber = 0
     """Only messages with a higher sequence number."""
     before: SequenceNumber = MAX_SEQUENCE_NUMBER

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from wabi.chat.schemas import MessageResponse
 from wabi.connections.models import ConnectionState
-from wabi.core.schemas import Schema
+from wabi.core.schemas import InputSchema, Schema
 from wabi.posts.schemas import PostSummary
 from wabi.profiles.schemas import UserSummary
 
@@ -16,7 +16,7 @@ class ConnectionView(StrEnum):
     PAST = auto()
 
 
-class ConnectionInput(Schema):
+class ConnectionInput(InputSchema):
     recipient_id: UUID
     job_post_id: UUID | None = None
 
