@@ -44,7 +44,12 @@ async def handle_frame(database: Database, *, user_id: UUID, text: str) -> Serve
         return await _perform_frame(database, user_id, CLIENT_FRAME_ADAPTER.validate_python(fields))
     except ValidationError as error:
         description = describe_validation_errors(error.errors())
-        return ErrorFrame(**dict(description), client_id=_find_client_id(fields))
+        return ErrorFrame(
+            error=description.error,
+            message=description.message,
+            fields=description.fields,
+            client_id=_find_client_id(fields),
+        )
     except ApiError as error:
         return ErrorFrame(
             error=error.code,

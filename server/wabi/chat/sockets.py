@@ -1,27 +1,23 @@
 """The life cycle of one WebSocket. It holds a database connection only while it handles a frame."""
 
 import asyncio
-import logging
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from wabi.auth.sessions import authenticate_token
 from wabi.chat.frame_handler import handle_frame
 from wabi.chat.frames import AuthFrame, ErrorFrame, ReadyFrame, ServerFrame
 from wabi.chat.subscribers import Subscriber, SubscriberRegistry
 from wabi.core.clock import get_current_time
+from wabi.core.database import DATABASE_OUTAGE_ERRORS, report_database_outage
 from wabi.core.error_codes import ErrorCode
 from wabi.core.errors import ApiError, InvalidInputError, UnauthorizedError, UnavailableError
 from wabi.resources import Resources
 
 AUTH_TIMEOUT_SECONDS = 10
-
-logger = logging.getLogger(__name__)
 
 
 async def serve_socket(
@@ -126,8 +122,5 @@ async def _close_socket(websocket: WebSocket, error: ApiError) -> None:
 def _convert_database_outage() -> Iterator[None]:
     try:
         yield
-    except (OperationalError, PoolTimeoutError) as error:
-        logger.error("The database is unavailable: %s", error)
-        raise UnavailableError(
-            ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable"
-        ) from error
+    except DATABASE_OUTAGE_ERRORS as error:
+        raise report_database_outage(error) from error

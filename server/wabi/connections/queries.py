@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, and_, exists, or_, select
+from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wabi.connections.models import REQUEST_LIFETIME, Connection, ConnectionState
@@ -20,7 +20,9 @@ def build_member_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement
     return or_(Connection.requester_id == user_id, Connection.recipient_id == user_id)
 
 
-def build_pair_condition(user_id: UUID, other_id: UUID) -> ColumnElement[bool]:
+def build_pair_condition(
+    user_id: UUID, other_id: UUID | SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
     return or_(
         and_(Connection.requester_id == user_id, Connection.recipient_id == other_id),
         and_(Connection.requester_id == other_id, Connection.recipient_id == user_id),

@@ -1,6 +1,7 @@
+from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from wabi.auth.dependencies import CurrentUser
 from wabi.connections import lists, requests, transitions
@@ -33,7 +34,7 @@ async def list_connections(
     return await lists.list_connections(session, user=user, view=view, cursor=cursor)
 
 
-@router.post("/connections", status_code=status.HTTP_201_CREATED)
+@router.post("/connections", status_code=HTTPStatus.CREATED)
 async def request_connection(
     body: ConnectionInput, session: RequestSession, user: CurrentUser
 ) -> ConnectionResponse:

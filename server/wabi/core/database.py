@@ -1,14 +1,21 @@
+import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 
-from wabi.core.errors import FailedAttemptError
+from wabi.core.error_codes import ErrorCode
+from wabi.core.errors import FailedAttemptError, UnavailableError
 
 # JIT compilation takes longer than any of the server's queries runs.
 CONNECTION_OPTIONS = "-c timezone=UTC -c statement_timeout=20s -c jit=off"
 AFTER_COMMIT_KEY = "after_commit_callbacks"
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
+
+logger = logging.getLogger(__name__)
 
 
 def build_sqlalchemy_url(database_url: str) -> URL:
@@ -18,6 +25,12 @@ def build_sqlalchemy_url(database_url: str) -> URL:
 def run_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[None]]) -> None:
     """Register `callback` to run once the transaction of `session` has been committed."""
     session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+
+
+def report_database_outage(cause: Exception) -> UnavailableError:
+    """Log `cause` for the operator and return the error for the caller."""
+    logger.error("The database is unavailable: %s", cause)
+    return UnavailableError(ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable")
 
 
 class Database:

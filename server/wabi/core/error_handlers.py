@@ -1,6 +1,5 @@
 """Gives every HTTP failure the `ErrorResponse` shape."""
 
-import logging
 import math
 from collections.abc import Mapping
 from http import HTTPStatus
@@ -9,19 +8,16 @@ from asgi_correlation_id import correlation_id
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.types import Scope
 
 from wabi.core.clock import get_current_time
+from wabi.core.database import DATABASE_OUTAGE_ERRORS, report_database_outage
 from wabi.core.error_codes import ErrorCode
 from wabi.core.errors import ApiError
 from wabi.core.schemas import ErrorResponse
 from wabi.core.validation import describe_validation_errors
-
-logger = logging.getLogger(__name__)
 
 
 def build_error_response(
@@ -61,10 +57,8 @@ async def handle_http_exception(request: Request, error: HTTPException) -> JSONR
     return build_error_response(error.status_code, body, error.headers)
 
 
-async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
-    logger.error("The database is unavailable: %s", error)
-    body = ErrorResponse(error=ErrorCode.SERVICE_UNAVAILABLE, message="The database is unavailable")
-    return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, body)
+async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
+    return await handle_api_error(request, report_database_outage(error))
 
 
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
@@ -78,6 +72,6 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
-    app.exception_handler(OperationalError)(handle_database_outage)
-    app.exception_handler(PoolTimeoutError)(handle_database_outage)
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.exception_handler(error_class)(handle_database_outage)
     app.exception_handler(Exception)(handle_unexpected_error)

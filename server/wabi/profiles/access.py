@@ -3,8 +3,12 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wabi.connections.models import Connection
-from wabi.connections.queries import IS_ACTIVE, IS_ENDED, build_pending_condition
+from wabi.connections.queries import (
+    IS_ACTIVE,
+    IS_ENDED,
+    build_pair_condition,
+    build_pending_condition,
+)
 from wabi.core.errors import NotFoundError
 from wabi.safety.visibility import build_block_condition, build_visibility_filters
 from wabi.users.models import User, UserStatus
@@ -31,10 +35,7 @@ def build_contact_condition(
     A helper who has taken a job and unlisted herself thus stays visible to that family.
     """
     has_connection = exists().where(
-        or_(
-            and_(Connection.requester_id == viewer_id, Connection.recipient_id == User.id),
-            and_(Connection.recipient_id == viewer_id, Connection.requester_id == User.id),
-        ),
+        build_pair_condition(viewer_id, User.id),
         or_(build_pending_condition(), IS_ACTIVE, IS_ENDED),
         *connection_filters,
     )

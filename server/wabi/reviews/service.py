@@ -38,7 +38,13 @@ async def create_review(session: AsyncSession, *, author: User, request: ReviewI
     await lock_users(session, caller=author, other_id=subject_id)
     if await _find_review(session, author, connection):
         raise ConflictError(ErrorCode.REVIEW_EXISTS, "The caller has reviewed this connection")
-    review = Review(author_id=author.id, subject_id=subject_id, **dict(request))
+    review = Review(
+        author_id=author.id,
+        subject_id=subject_id,
+        connection_id=connection.id,
+        stars=request.stars,
+        comment=request.comment,
+    )
     session.add(review)
     await session.flush()
     return _build_own_review(review)

@@ -38,7 +38,13 @@ async def create_report(
         limit=VERIFIED_REPORT_LIMIT if reporter.is_verified else UNVERIFIED_REPORT_LIMIT,
         event_times=select(Report.created_at).where(Report.reporter_id == reporter.id),
     )
-    report = Report(reporter_id=reporter.id, **dict(request))
+    report = Report(
+        reporter_id=reporter.id,
+        subject_id=request.subject_id,
+        connection_id=request.connection_id,
+        reason=request.reason,
+        details=request.details,
+    )
     session.add(report)
     await session.flush()
     return _build_report_response(report, subject_name)
