@@ -4,7 +4,7 @@ import pytest
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 from psycopg.rows import namedtuple_row
-from sqlalchemy import event
+from sqlalchemy import Pool, event
 
 from dev.databases import create_temporary_database
 from dev.fake_id_checker import FakeIdChecker
@@ -25,6 +25,21 @@ UNTIMED = hypothesis_settings(deadline=None, suppress_health_check=[HealthCheck.
 hypothesis_settings.register_profile("seeded", UNTIMED, derandomize=True)
 hypothesis_settings.register_profile("thorough", UNTIMED, max_examples=1000)
 hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session", autouse=True)
+def close_broker_connections():
+    """kombu never disposes of the engine of its database broker."""
+    connections = []
+
+    @event.listens_for(Pool, "connect")
+    def record_connection(connection, _record):
+        if isinstance(connection, psycopg.Connection):
+            connections.append(connection)
+
+    yield
+    for connection in connections:
+        connection.close()
 
 
 @pytest.fixture(scope="session")

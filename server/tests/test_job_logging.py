@@ -1,5 +1,7 @@
+import asyncio
 from unittest.mock import patch
 
+import pytest
 from asgi_correlation_id import correlation_id
 from celery.contrib.testing.worker import start_worker
 
@@ -7,6 +9,16 @@ from tests.support.polling import wait_until
 from wabi.celery_app import create_worker_app
 from wabi.core.jobs import Job
 from wabi.core.logging import propagate_request_ids
+
+
+@pytest.fixture(autouse=True)
+def close_worker_event_loop():
+    """A worker leaves its event loop open until its process exits."""
+    with (
+        asyncio.Runner(loop_factory=asyncio.new_event_loop) as runner,
+        patch("wabi.celery_app.asyncio", Runner=lambda: runner),
+    ):
+        yield
 
 
 async def test_each_job_runs_under_the_id_of_its_request(resources):

@@ -2,11 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.factory import SignedInUser
 from tests.support.sockets import open_socket
-from wabi.auth.sessions import start_session
 from wabi.chat import sockets
-from wabi.users.models import User
 
 
 async def get_closure(socket):
@@ -94,12 +91,10 @@ async def test_open_socket_is_closed_when_its_session_expires(server_address, he
 
 
 async def test_sign_out_keeps_the_socket_of_another_phone_open(
-    client, resources, server_address, pair, helper_socket
+    client, factory, server_address, pair, helper_socket
 ):
-    async with resources.database.open_transaction() as session:
-        user = await session.get(User, pair.helper.id)
-        token = await start_session(session, settings=resources.settings, user=user)
-    async with open_socket(server_address, SignedInUser(user.id, user.phone, token)) as socket:
+    other_phone = await factory.create_second_session(pair.helper)
+    async with open_socket(server_address, other_phone) as socket:
         await client.post("/auth/sign-out", headers=pair.helper.headers)
         await helper_socket.wait_until_closed()
 

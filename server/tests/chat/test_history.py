@@ -6,10 +6,10 @@ from tests.support.sockets import open_socket
 
 @pytest.fixture
 def get_messages(client, pair):
-    async def get(**params):
+    async def send_request(**params):
         return await client.get(f"{pair.url}/messages", params=params, headers=pair.helper.headers)
 
-    return get
+    return send_request
 
 
 def get_sequence_numbers(response):

@@ -11,7 +11,7 @@ async def messages(factory, pair):
 
 @pytest.fixture
 def read_as_helper(pair, helper_socket):
-    async def read(sequence_number):
+    async def send_read_frame(sequence_number):
         await helper_socket.send_frame(
             "read", connectionId=pair.connection_id, sequenceNumber=sequence_number
         )
@@ -19,7 +19,7 @@ def read_as_helper(pair, helper_socket):
         await helper_socket.send_frame("ping")
         await helper_socket.receive_frame("pong")
 
-    return read
+    return send_read_frame
 
 
 async def test_read_marks_the_other_users_messages_up_to_the_number(read_as_helper, sql):

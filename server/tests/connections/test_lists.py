@@ -1,7 +1,6 @@
 from datetime import datetime, timedelta
 
 import pytest
-from sqlalchemy import event
 
 from tests.support.pairs import create_messages, create_pair
 from wabi.connections.models import ConnectionState
@@ -10,10 +9,10 @@ from wabi.core.clock import get_current_time
 
 @pytest.fixture
 def get_connection(client):
-    async def get(pair, role):
+    async def send_request(pair, role):
         return (await client.get(pair.url, headers=getattr(pair, role).headers)).json()
 
-    return get
+    return send_request
 
 
 @pytest.mark.parametrize(
@@ -63,20 +62,15 @@ async def test_cursor_continues_after_the_first_page(client, factory, family):
     assert [item["id"] for item in response.json()["items"]] == [str(pairs[1].connection_id)]
 
 
-async def test_query_count_is_independent_of_the_page_size(
-    factory, resources, list_connection_ids, family
-):
+async def test_query_count_is_independent_of_the_page_size(client, factory, count_queries, family):
     pairs = [await create_pair(factory, family=family) for _ in range(5)]
-    statements = []
-    engine = resources.database.engine.sync_engine
-    event.listen(engine, "before_cursor_execute", lambda *arguments: statements.append(arguments))
 
-    async def count_queries(user):
-        statements.clear()
-        await list_connection_ids(user, "active")
-        return len(statements)
+    five_item_count = await count_queries(client.get("/connections", headers=family.headers))
+    one_item_count = await count_queries(
+        client.get("/connections", headers=pairs[0].helper.headers)
+    )
 
-    assert await count_queries(family) == await count_queries(pairs[0].helper)
+    assert five_item_count == one_item_count
 
 
 async def test_connection_has_its_last_message(factory, get_connection):

@@ -21,10 +21,10 @@ async def create_expired_pair(factory):
 
 @pytest.fixture
 def perform_action(client):
-    async def post(pair, role, action):
+    async def send_request(pair, role, action):
         return await client.post(f"{pair.url}/{action}", headers=getattr(pair, role).headers)
 
-    return post
+    return send_request
 
 
 @pytest.mark.parametrize(

@@ -22,7 +22,7 @@ def walk_routes(app, client, factory, resources, server_address, sql, caplog):
     caplog.set_level(logging.INFO)
     caplog.set_level(logging.DEBUG, logger="wabi")
 
-    async def walk(state, flags, viewer, *, subject_assignment=None):
+    async def run_walk(state, flags, viewer, *, subject_assignment=None):
         route_walk = RouteWalk(client, resources, sql, caplog, viewer)
 
         @asynccontextmanager
@@ -40,7 +40,7 @@ def walk_routes(app, client, factory, resources, server_address, sql, caplog):
 
         return await route_walk.walk_operations(list_operations(app.openapi()), arrange_scenario)
 
-    return walk
+    return run_walk
 
 
 @pytest.mark.parametrize("state", list(ConnectionState))

@@ -16,15 +16,15 @@ def share_phone(client):
 
 @pytest.fixture
 def get_other_phone(client):
-    async def get(pair, viewer):
+    async def send_request(pair, viewer):
         return (await client.get(pair.url, headers=viewer.headers)).json()["otherPhone"]
 
-    return get
+    return send_request
 
 
 @pytest.fixture
 def close_as_helper(client, sql):
-    async def close(pair, cause):
+    async def close_connection(pair, cause):
         headers = pair.helper.headers
         match cause:
             case "end":
@@ -39,7 +39,7 @@ def close_as_helper(client, sql):
             case "detachment":
                 sql.execute("UPDATE users SET phone = NULL WHERE role = 'helper'")
 
-    return close
+    return close_connection
 
 
 @pytest.mark.parametrize("sharer", ["family", "helper"])
