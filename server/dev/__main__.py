@@ -33,6 +33,8 @@ def main() -> None:
     settings = DevSettings()
     prepare_database(settings)
     logging.basicConfig(level=logging.INFO, format="%(levelname)s %(message)s")
+    # At INFO, uvicorn's two lines for each socket would hide the sign-in codes.
+    logging.getLogger("uvicorn").setLevel(logging.WARNING)
     # SIGTERM must unwind the stack as Ctrl-C does, or the Celery processes would be left running.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with run_celery(*WORKER_ARGUMENTS), run_celery("beat"):
