@@ -1,5 +1,6 @@
 import { createPhoneNumber } from './support/api';
 import { expect, test } from './support/fixtures';
+import { enterCode, requestSignInCode } from './support/sign-in-steps';
 
 test('a new number signs in with its code and reaches the role choice', async ({
   api,
@@ -9,10 +10,8 @@ test('a new number signs in with its code and reaches the role choice', async ({
   const phone = createPhoneNumber();
   const page = await openApp(null);
 
-  await page.getByLabel(t('auth.signIn.phoneLabel')).fill(phone.replace('+251', '0'));
-  await page.getByRole('button', { name: t('auth.signIn.submit') }).click();
-  await expect(page.getByText(t('auth.code.title'))).toBeVisible();
-  await page.getByLabel(t('auth.code.label')).fill(await api.getSignInCode(phone));
+  await requestSignInCode(page, t, phone);
+  await enterCode(page, t, await api.getSignInCode(phone));
 
   await expect(page.getByText(t('auth.role.title'))).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { createChatPage, createConnectedPair, insertMessages } from './support/chat';
+import { createConnectedPair, insertMessages } from './support/chat';
 import { expect, test } from './support/fixtures';
 
 let family, helper, connection, helperApp;
@@ -8,17 +8,16 @@ const fetchStoredBodies = async (api) => {
   return items.map(({ body }) => body).reverse();
 };
 
-test.beforeEach(async ({ api, openApp, t }) => {
+test.beforeEach(async ({ api, openAccount }) => {
   ({ family, helper, connection } = await createConnectedPair(api));
-  helperApp = createChatPage(await openApp(helper), t);
+  helperApp = await openAccount(helper);
 });
 
 test('acceptance check 10: an offline message is queued and delivered once', async ({
   api,
-  openApp,
-  t,
+  openAccount,
 }) => {
-  const familyApp = createChatPage(await openApp(family), t);
+  const familyApp = await openAccount(family);
   await familyApp.openChat(helper);
   await helperApp.openChat(family);
   await helperApp.setOffline(true);
@@ -66,7 +65,7 @@ test('a message whose acknowledgement is lost is stored once', async ({ api }) =
   await expect(helperApp.getText('Selam')).toHaveCount(1);
 });
 
-test('a message queued for a connection that ends shows "Not sent"', async ({ api, t }) => {
+test('a message queued for a connection that ends shows "Not sent"', async ({ api }) => {
   await helperApp.openChat(family);
   await helperApp.setOffline(true);
   await helperApp.sendMessage('Are you there?');
@@ -74,12 +73,12 @@ test('a message queued for a connection that ends shows "Not sent"', async ({ ap
   await api.call(family, 'POST', `/connections/${connection.id}/end`);
   await helperApp.setOffline(false);
 
-  await expect(helperApp.getText(t('chat.status.refused'))).toBeVisible();
+  await expect(helperApp.getMessage('chat.status.refused')).toBeVisible();
   await expect(helperApp.composer).toBeHidden();
 });
 
-test('the unread count clears when the chat is read', async ({ openApp, t }) => {
-  const familyApp = createChatPage(await openApp(family), t);
+test('the unread count clears when the chat is read', async ({ openAccount, t }) => {
+  const familyApp = await openAccount(family);
   const unreadBadge = familyApp.page.getByLabel(t('connections.row.unread', { unreadCount: 1 }));
   await familyApp.openList('active');
   await helperApp.openChat(family);
@@ -121,10 +120,10 @@ test.describe('a long history', () => {
   });
 
   test('keeps its position when a message arrives while it is scrolled up', async ({
-    openApp,
+    openAccount,
     t,
   }) => {
-    const familyApp = createChatPage(await openApp(family), t);
+    const familyApp = await openAccount(family);
     await familyApp.openChat(helper);
     await scrollToFirstMessage();
 

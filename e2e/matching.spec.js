@@ -1,6 +1,7 @@
+import { createUniqueName } from './support/api';
 import { expect, test } from './support/fixtures';
 import { getMatchCards, runPostAction } from './support/post-steps';
-import { createMatchingPair, openProfile } from './support/profile-steps';
+import { createMatchingPair, createUniquelyNamedPair, openProfile } from './support/profile-steps';
 
 test('acceptance check 4: a full match at 3 km scores 98 and ranks first', async ({
   api,
@@ -13,43 +14,41 @@ test('acceptance check 4: a full match at 3 km scores 98 and ranks first', async
   await expect(getMatchCards(page).first()).toContainText(/Full Match.*98%.*3 km/);
 });
 
-test('acceptance check 5: a live-in mismatch caps the score at 50', async ({ api, openApp }) => {
-  // No other helper offers this work at these hours, so the capped one is on the first page.
+test('acceptance check 5: a live-in mismatch caps the score at 50', async ({
+  api,
+  openAccount,
+}) => {
+  // Few helpers offer this work at these hours, so the capped one is on the first page.
   const services = ['other'];
   const schedule = [{ day: 0, start: '02:00', end: '04:00' }];
-  const { family, post } = await createMatchingPair(api, {
-    displayName: 'Lives Out',
+  const { family, helper, post } = await createMatchingPair(api, {
+    displayName: createUniqueName('Almaz'),
     services,
     availability: schedule,
   });
   await api.call(family, 'PUT', `/posts/${post.id}`, { ...post, services, schedule, liveIn: true });
 
-  const page = await openApp(family);
+  const app = await openAccount(family);
 
-  await expect(getMatchCards(page).first()).toContainText(/Lives Out.*50%.*Live-out only/);
+  await expect(app.getCard(helper)).toContainText(/50%.*Live-out only/);
 });
 
 test('acceptance check 11: a paused post leaves the job list until it is reopened', async ({
   api,
-  openApp,
+  openAccount,
   t,
 }) => {
-  const area = { lat: 13.5, lng: 39.475 };
-  const family = await api.createFamily({ displayName: 'Pausing Family' });
-  const helper = await api.createHelper(area);
-  await api.createPost(family, area);
-  const [familyPage, helperPage] = await Promise.all([openApp(family), openApp(helper)]);
-  const job = getMatchCards(helperPage).filter({ hasText: 'Pausing Family' });
-  await expect(job).toBeVisible();
+  const { family, helper } = await createUniquelyNamedPair(api);
+  const [familyApp, helperApp] = await Promise.all([openAccount(family), openAccount(helper)]);
+  await expect(helperApp.getCard(family)).toBeVisible();
 
-  await runPostAction(familyPage, t, 'pause');
-  await helperPage.reload();
-  await expect(getMatchCards(helperPage).first()).toBeVisible();
-  await expect(job).toBeHidden();
+  await runPostAction(familyApp.page, t, 'pause');
+  await helperApp.reloadRanking();
+  await expect(helperApp.getCard(family)).toBeHidden();
 
-  await runPostAction(familyPage, t, 'reopen');
-  await helperPage.reload();
-  await expect(job).toBeVisible();
+  await runPostAction(familyApp.page, t, 'reopen');
+  await helperApp.reloadRanking();
+  await expect(helperApp.getCard(family)).toBeVisible();
 });
 
 test('a restart without network shows the cached list and profile', async ({ api, openApp, t }) => {

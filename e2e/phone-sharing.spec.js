@@ -1,4 +1,4 @@
-import { createChatPage, createConnectedPair } from './support/chat';
+import { createConnectedPair } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { formatPhoneNumber } from '../mobile/utils/phone-number';
 
@@ -6,22 +6,22 @@ let family, helper, connection, helperApp;
 
 const getNumber = (app, user) => app.getText(formatPhoneNumber(user.phone));
 
-test.beforeEach(async ({ api, openApp, t }) => {
+test.beforeEach(async ({ api, openAccount }) => {
   ({ family, helper, connection } = await createConnectedPair(api));
-  helperApp = createChatPage(await openApp(helper), t);
+  helperApp = await openAccount(helper);
   await helperApp.openChat(family);
 });
 
-test('acceptance check 7: numbers appear only after both users share', async ({ openApp, t }) => {
-  const familyApp = createChatPage(await openApp(family), t);
+test('acceptance check 7: numbers appear only after both users share', async ({ openAccount }) => {
+  const familyApp = await openAccount(family);
   await familyApp.openChat(helper);
 
   await helperApp.sharePhone();
   await expect(
-    helperApp.getText(t('chat.phone.sharedByMe.title', { name: family.displayName })),
+    helperApp.getMessage('chat.phone.sharedByMe.title', { name: family.displayName }),
   ).toBeVisible();
   await expect(
-    familyApp.getText(t('chat.phone.sharedByOther.title', { name: helper.displayName })),
+    familyApp.getMessage('chat.phone.sharedByOther.title', { name: helper.displayName }),
   ).toBeVisible();
   await expect(getNumber(helperApp, family)).toBeHidden();
   await expect(getNumber(familyApp, helper)).toBeHidden();
@@ -49,10 +49,10 @@ test.describe('a revealed number', () => {
   });
 
   for (const [description, closeChat] of Object.entries(CLOSING_ACTIONS)) {
-    test(`is hidden when its owner ${description}`, async ({ api, sql, t }) => {
+    test(`is hidden when its owner ${description}`, async ({ api, sql }) => {
       await closeChat({ api, sql });
 
-      await expect(helperApp.getText(t('chat.phone.hiddenAgain.title'))).toBeVisible();
+      await expect(helperApp.getMessage('chat.phone.hiddenAgain.title')).toBeVisible();
       await expect(getNumber(helperApp, family)).toBeHidden();
     });
   }
@@ -74,14 +74,14 @@ test.describe('a revealed number', () => {
     expect(await readStorage()).not.toContain(family.phone.slice(-9));
   });
 
-  test('does not carry over to a new connection of the same pair', async ({ api, t }) => {
+  test('does not carry over to a new connection of the same pair', async ({ api }) => {
     await api.call(family, 'POST', `/connections/${connection.id}/end`);
     await api.createActiveConnection(family, helper);
 
     await helperApp.getButton('ui.back').click();
-    await helperApp.getText(t('connections.views.past')).waitFor();
-    await helperApp.getText(t('connections.row.noMessages')).click();
+    await helperApp.getMessage('connections.views.past').waitFor();
+    await helperApp.getMessage('connections.row.noMessages').click();
 
-    await expect(helperApp.getText(t('chat.phone.unshared.title'))).toBeVisible();
+    await expect(helperApp.getMessage('chat.phone.unshared.title')).toBeVisible();
   });
 });

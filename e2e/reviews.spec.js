@@ -1,9 +1,6 @@
 import { setActiveHours } from './support/account';
-import { accountFixtures } from './support/account-fixtures';
 import { createConnectedPair } from './support/chat';
-import { expect, test as baseTest } from './support/fixtures';
-
-const test = baseTest.extend(accountFixtures);
+import { expect, test } from './support/fixtures';
 
 const createReviewablePair = async (api, sql) => {
   const pair = await createConnectedPair(api);

@@ -1,31 +1,7 @@
-import { randomInt } from 'node:crypto';
-
 import { createReports } from './support/account';
-import { accountFixtures } from './support/account-fixtures';
 import { createConnectedPair } from './support/chat';
-import { expect, test as baseTest } from './support/fixtures';
-
-const test = baseTest.extend(accountFixtures);
-
-/** Creates a matching pair whose names and location no other test uses. */
-const createUniquePair = async (api) => {
-  const suffix = randomInt(1000, 10_000);
-  const location = { lat: randomInt(50, 80) / 10, lng: randomInt(410, 460) / 10 };
-  const family = await api.createFamily({ displayName: `Hanna ${suffix}`, ...location });
-  const helper = await api.createHelper({ displayName: `Almaz ${suffix}`, ...location });
-  return { family, helper, post: await api.createPost(family, location) };
-};
-
-const getCard = (app, user) => app.page.getByRole('button', { name: user.displayName });
-
-const isRankingResponse = (response) =>
-  ['/matches', '/posts'].includes(new URL(response.url()).pathname);
-
-/** Restarts the app, and waits until it has fetched and rendered its ranking. */
-const reloadRanking = async ({ page }) => {
-  await Promise.all([page.waitForResponse(isRankingResponse), page.reload()]);
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-};
+import { expect, test } from './support/fixtures';
+import { createUniquelyNamedPair } from './support/profile-steps';
 
 test('acceptance check 8: a block ends the connection for both users', async ({
   api,
@@ -47,19 +23,19 @@ test("acceptance check 8: a block removes each user from the other's matches", a
   api,
   openAccount,
 }) => {
-  const { family, helper, post } = await createUniquePair(api);
+  const { family, helper, post } = await createUniquelyNamedPair(api);
   await api.createActiveConnection(helper, family, post);
   const [familyApp, helperApp] = await Promise.all([openAccount(family), openAccount(helper)]);
-  await expect(getCard(helperApp, family)).toBeVisible();
+  await expect(helperApp.getCard(family)).toBeVisible();
 
-  await getCard(familyApp, helper).click();
+  await familyApp.getCard(helper).click();
   await familyApp.pressButton('profile.detail.block');
   await familyApp.pressButton('safety.block.confirm');
 
   await expect(familyApp.getMessage('matching.views.matches')).toBeVisible();
-  await expect(getCard(familyApp, helper)).toBeHidden();
-  await reloadRanking(helperApp);
-  await expect(getCard(helperApp, family)).toBeHidden();
+  await expect(familyApp.getCard(helper)).toBeHidden();
+  await helperApp.reloadRanking();
+  await expect(helperApp.getCard(family)).toBeHidden();
 });
 
 test('acceptance check 12: the third report hides the helper from the matches', async ({
@@ -67,18 +43,18 @@ test('acceptance check 12: the third report hides the helper from the matches', 
   openAccount,
   t,
 }) => {
-  const { family, helper } = await createUniquePair(api);
+  const { family, helper } = await createUniquelyNamedPair(api);
   await createReports(api, helper, 2);
   const app = await openAccount(family);
 
-  await getCard(app, helper).click();
+  await app.getCard(helper).click();
   await app.pressButton('profile.detail.report');
   await app.selectOption(t('safety.reasons.fraud.title'));
   await app.pressButton('safety.report.submit');
 
   await expect(app.getMessage('safety.sent.title')).toBeVisible();
-  await reloadRanking(app);
-  await expect(getCard(app, helper)).toBeHidden();
+  await app.reloadRanking();
+  await expect(app.getCard(helper)).toBeHidden();
 });
 
 test('acceptance check 12: the helper sees a notice until the reports are resolved', async ({
@@ -93,7 +69,7 @@ test('acceptance check 12: the helper sees a notice until the reports are resolv
 
   await sql("UPDATE reports SET state = 'dismissed' WHERE subject_id = $1", [helper.id]);
 
-  await reloadRanking(app);
+  await app.reloadRanking();
   await expect(app.getMessage('safety.underReview.helper')).toBeHidden();
 });
 

@@ -1,9 +1,6 @@
-import { accountFixtures } from './support/account-fixtures';
 import { createConnectedPair, insertMessages } from './support/chat';
-import { expect, test as baseTest } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { getTranslator } from './support/translations';
-
-const test = baseTest.extend(accountFixtures);
 
 const deleteAccount = async (app) => {
   await app.openSettings();

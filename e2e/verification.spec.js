@@ -1,16 +1,16 @@
 import { createReadStream } from 'node:fs';
 
-import { createIdNumber, createPhoneNumber } from './support/api';
+import { createIdNumber, createPhoneNumber, createUniqueName } from './support/api';
 import { findEnglishWords } from './support/english-text';
 import { expect, test } from './support/fixtures';
 import { getMatchCards } from './support/post-steps';
 import { chooseArea, createMatchingPair, fillHelperProfile } from './support/profile-steps';
+import { enterCode, requestSignInCode } from './support/sign-in-steps';
 import { createVerificationSteps } from './support/verification-steps';
 import { LANGUAGES } from '../mobile/constants/languages';
 import { roundUpToMinute, splitTimestamp } from '../mobile/utils/calendar';
 
-// Far from the posts of other tests, whose notes are in English.
-const REMOTE_AREA = { areaName: 'Gondar', lat: 12.6, lng: 37.465 };
+const AREA = { areaName: 'Gondar', lat: 12.6, lng: 37.465 };
 const PASS_STATEMENT = "UPDATE verifications SET result = 'pass' WHERE user_id = $1";
 const DISPLAY_NAMES_QUERY =
   'SELECT display_name FROM family_profiles UNION SELECT display_name FROM helper_profiles';
@@ -53,11 +53,13 @@ for (const { code: language, name } of LANGUAGES.filter(({ code }) => code !== '
       t,
     }) => {
       test.slow();
-      await api.createPost(await api.createFamily(), { ...REMOTE_AREA, notes: '' });
+      const family = await api.createFamily({ displayName: createUniqueName('Hanna') });
+      await api.createPost(family, { ...AREA, notes: '' });
       const phone = createPhoneNumber();
       const page = await openApp(null, { language: null });
       const steps = createVerificationSteps(page, t);
 
+      const jobCard = getMatchCards(page).filter({ hasText: family.displayName });
       const expectNoEnglish = async () => {
         const displayNames = (await sql(DISPLAY_NAMES_QUERY)).map((row) => row.display_name);
         const userText = [name, ...displayNames].join(' ');
@@ -66,21 +68,21 @@ for (const { code: language, name } of LANGUAGES.filter(({ code }) => code !== '
       const leaveScreenBy = (key) => steps.pressButton(key, expectNoEnglish);
 
       await page.getByRole('button', { name }).click();
-      await page.getByLabel(t('auth.signIn.phoneLabel')).fill(phone);
-      await leaveScreenBy('auth.signIn.submit');
-      await steps.expectHeading('auth.code.title');
+      await steps.expectHeading('auth.signIn.title');
       await expectNoEnglish();
-      await page.getByLabel(t('auth.code.label')).fill(await api.getSignInCode(phone));
+      await requestSignInCode(page, t, phone);
+      await expectNoEnglish();
+      await enterCode(page, t, await api.getSignInCode(phone));
       await page.getByRole('radio', { name: t('auth.role.helper.title') }).click();
       await leaveScreenBy('auth.role.helper.submit');
       await steps.expectHeading('verification.introduction.title');
       await leaveScreenBy('verification.lookAround');
       await fillHelperProfile(page, t);
-      await chooseArea(page, t, REMOTE_AREA.areaName);
+      await chooseArea(page, t, AREA.areaName);
       await leaveScreenBy('profile.editor.finish');
-      await expect(getMatchCards(page).first()).toBeVisible();
+      await expect(jobCard).toBeVisible();
       await expectNoEnglish();
-      await getMatchCards(page).first().click();
+      await jobCard.click();
       await expect(getConnectButton(page, t)).toBeDisabled();
 
       await leaveScreenBy('connections.connect.unverified');
@@ -173,7 +175,7 @@ test("the issuer's code is accepted after a restart", async ({ api, openApp, t }
 
   await page.reload();
   await steps.fillIdNumber(idNumber);
-  await page.getByLabel(t('auth.code.label')).fill('123456');
+  await enterCode(page, t, '123456');
 
   await steps.expectHeading('verification.verified.title');
 });

@@ -1,9 +1,6 @@
 import { setActiveHours } from '../support/account';
-import { accountScreenshotFixtures } from '../support/account-fixtures';
 import { createConnectedPair } from '../support/chat';
-import { test as baseTest } from '../support/screenshot-fixtures';
-
-const test = baseTest.extend(accountScreenshotFixtures);
+import { test } from '../support/screenshot-fixtures';
 
 const COMMENT = 'Always on time, and the children love her. Her shiro is the best we have had.';
 const REVIEWS = [

@@ -1,9 +1,6 @@
 import { TIP_IDS_BY_ROLE } from '../../mobile/constants/safety-tips';
-import { accountScreenshotFixtures } from '../support/account-fixtures';
 import { createConnectedPair } from '../support/chat';
-import { test as baseTest } from '../support/screenshot-fixtures';
-
-const test = baseTest.extend(accountScreenshotFixtures);
+import { test } from '../support/screenshot-fixtures';
 
 const DETAILS = 'They asked me to send 500 birr for a uniform before we met.';
 const REPORTS = [

@@ -1,9 +1,6 @@
 import { createReports } from '../support/account';
-import { accountScreenshotFixtures } from '../support/account-fixtures';
 import { createConnectedPair } from '../support/chat';
-import { expect, test as baseTest } from '../support/screenshot-fixtures';
-
-const test = baseTest.extend(accountScreenshotFixtures);
+import { expect, test } from '../support/screenshot-fixtures';
 
 test('me', async ({ api, openAccount, captureState }) => {
   const helper = await api.createHelper();

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { createChatPage } from './chat';
 
 export const setActiveHours = (sql, connection, hours) =>
@@ -17,7 +19,10 @@ export const createReports = (api, subject, reporterCount) =>
     ),
   );
 
-/** Extends the chat page with the actions of the Safety and Me tabs and of the review form. */
+const isRankingResponse = (response) =>
+  ['/matches', '/posts'].includes(new URL(response.url()).pathname);
+
+/** Extends the chat page with the actions of the other tabs and of the review form. */
 export const createAccountPage = (page, t) => {
   const chatPage = createChatPage(page, t);
   const pressButton = (key, values) => chatPage.getButton(key, values).last().click();
@@ -31,8 +36,14 @@ export const createAccountPage = (page, t) => {
     pressRow,
     openTab,
     getMessage: (key, values) => chatPage.getText(t(key, values)).last(),
+    getCard: (user) => page.getByRole('button', { name: user.displayName }),
     getSwitch: (key) => page.getByRole('switch', { name: t(key) }),
     selectOption: (name) => page.getByRole('radio', { name }).click(),
+    /** Restarts the app, and waits until it has fetched and rendered its ranking. */
+    reloadRanking: async () => {
+      await Promise.all([page.waitForResponse(isRankingResponse), page.reload()]);
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+    },
     openSettings: async () => {
       await openTab('me');
       await pressRow('settings.title');

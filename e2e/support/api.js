@@ -34,9 +34,21 @@ const POST = {
   ...AREA,
 };
 
+const VACANT_LOCATION_QUERY = `
+  SELECT grid_lat::float AS lat, grid_lng::float AS lng
+  FROM generate_series(4, 14, 0.2) AS grid_lat, generate_series(41, 47.8, 0.2) AS grid_lng
+  WHERE NOT EXISTS (
+    SELECT FROM family_profiles
+    WHERE round(lat::numeric, 1) = grid_lat AND round(lng::numeric, 1) = grid_lng
+  )
+  ORDER BY random()
+  LIMIT 1`;
+
 const createDigits = (count) => String(randomInt(10 ** (count - 1), 10 ** count));
 
 export const createPhoneNumber = () => `+25192${createDigits(7)}`;
+
+export const createUniqueName = (firstName) => `${firstName} ${createDigits(6)}`;
 
 /** FakeIdChecker decides by `suffix`: 0001 and 0002 fail, 0003 stays pending, and so on. */
 export const createIdNumber = (suffix = '1000') => `${createDigits(8)}${suffix}`;
@@ -109,6 +121,8 @@ export const createApi = ({ request, sql, language: defaultLanguage }) => {
     call,
     getSignInCode,
     submitVerification,
+    /** Returns coordinates about 20 km or more from the users of every other test. */
+    findVacantLocation: async () => (await sql(VACANT_LOCATION_QUERY))[0],
     createFamily: (options) => createUser('family', FAMILY_PROFILE, options),
     createHelper: (options) => createUser('helper', HELPER_PROFILE, options),
     createPost: (family, fields) => call(family, 'POST', '/posts', { ...POST, ...fields }),

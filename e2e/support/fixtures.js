@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { createAccountPage } from './account';
 import { createApi } from './api';
 import { runSql } from './database.mjs';
 import { getTranslator } from './translations';
@@ -43,4 +44,8 @@ export const test = baseTest.extend({
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors, 'uncaught errors in the app').toEqual([]);
   },
+
+  /** `openApp` with the page wrapped by createAccountPage. */
+  openAccount: ({ openApp, t }, provide) =>
+    provide(async (user, query) => createAccountPage(await openApp(user, query), t)),
 });

@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { createUniqueName } from './api';
 
 export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
@@ -19,13 +19,20 @@ export const fillHelperProfile = async (page, t) => {
 };
 
 /** Creates a family, its post and a helper 3 km away, far from other tests' users. */
-export const createMatchingPair = async (api, helperOptions) => {
-  const lat = randomInt(50, 80) / 10;
-  const lng = randomInt(410, 460) / 10;
-  const family = await api.createFamily({ lat, lng });
+export const createMatchingPair = async (api, helperOptions, familyOptions) => {
+  const { lat, lng } = await api.findVacantLocation();
+  const family = await api.createFamily({ lat, lng, ...familyOptions });
   const helper = await api.createHelper({ lat: lat + 0.025, lng, ...helperOptions });
   return { family, helper, post: await api.createPost(family, { lat, lng }) };
 };
+
+/** For a test that expects a card to disappear, since distant users are listed too. */
+export const createUniquelyNamedPair = (api) =>
+  createMatchingPair(
+    api,
+    { displayName: createUniqueName('Almaz') },
+    { displayName: createUniqueName('Hanna') },
+  );
 
 /** Opens the profile from the first card on the current tab that names `user`. */
 export const openProfile = (page, user) =>

@@ -53,4 +53,11 @@ export const test = baseTest.extend({
       await page.setViewportSize(initialViewport);
     });
   },
+
+  /** `captureState(app, key, name)` captures the page once the text of `key` is in view. */
+  captureState: ({ capture }, provide) =>
+    provide(async (app, key, name) => {
+      await app.getMessage(key).waitFor();
+      await capture(app.page, name, app.getMessage(key));
+    }),
 });
