@@ -1,4 +1,4 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { Appearance } from 'react-native';
 
 import App from '../App';
@@ -44,12 +44,23 @@ const postSignInCode = async (response) => {
   return response;
 };
 
-const subscribeToColorScheme = (listener) => Appearance.addChangeListener(listener).remove;
+// react-native-web's useColorScheme misses a change when a render reads its media query first.
+const useBrowserColorScheme = () => {
+  const [colorScheme, setColorScheme] = useState(Appearance.getColorScheme);
+
+  useEffect(() => {
+    const mediaQuery = matchMedia('(prefers-color-scheme: dark)');
+    const handleChange = ({ matches }) => setColorScheme(matches ? 'dark' : 'light');
+    mediaQuery.addEventListener('change', handleChange);
+    return () => mediaQuery.removeEventListener('change', handleChange);
+  }, []);
+
+  return colorScheme;
+};
 
 const PreviewApp = () => {
   const [isReady, setIsReady] = useState(false);
-  // react-native-web's useColorScheme resubscribes on each render, so it can miss a change.
-  const colorScheme = useSyncExternalStore(subscribeToColorScheme, Appearance.getColorScheme);
+  const colorScheme = useBrowserColorScheme();
 
   useEffect(() => {
     const interceptorId = apiClient.interceptors.response.use(postSignInCode);

@@ -69,7 +69,6 @@ export const previewPlatform = {
   location: { getCurrentCoordinates },
   TimePicker: FakeTimePicker,
   biometrics: {
-    isAvailable: async () => !isUnavailable('biometrics'),
     authenticate: async () => {
       if (isUnavailable('biometrics')) return 'unavailable';
       return isDenied('biometrics') ? 'cancelled' : 'success';

@@ -1,16 +1,34 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
 import { View } from 'react-native';
 
 import { isUnavailable } from '../preview-options';
 import { renderScene } from './fake-images';
-import { createSceneUri, ID_CARD_SCENE, PORTRAIT_SCENE } from './scenes';
+import { createSceneUri, ID_CARD_SCENE, PORTRAIT_SCENE, SCENES_BY_POSE } from './scenes';
+import { subscribeToClock } from '../../hooks/use-countdown';
+import { i18n } from '../../locales';
 
 const PHOTO_SCALE = 4;
 const SCENE_STYLE = { position: 'absolute', width: '100%', height: '100%' };
 
+/** The drawn person follows the prompt on the screen, as a user would. */
+const getSelfieScene = () => {
+  const headings = [...document.querySelectorAll('[role=heading]')].map((node) => node.textContent);
+  const poseName = Object.keys(SCENES_BY_POSE).find((name) =>
+    headings.includes(i18n.t(`verification.selfie.prompts.${name}.title`)),
+  );
+  return SCENES_BY_POSE[poseName] ?? PORTRAIT_SCENE;
+};
+
 const FakeCameraView = ({ ref, facing, onReady, onError, style }) => {
   const sceneRef = useRef(null);
-  const scene = facing === 'front' ? PORTRAIT_SCENE : ID_CARD_SCENE;
+  const selfieScene = useSyncExternalStore(subscribeToClock, getSelfieScene);
+  const scene = facing === 'front' ? selfieScene : ID_CARD_SCENE;
 
   const startCamera = useEffectEvent(() => (isUnavailable('camera') ? onError?.() : onReady?.()));
   useEffect(() => {
