@@ -7,7 +7,7 @@ from PIL import Image
 
 from tests.support.images import create_camera_photo, create_image_bytes
 from tests.support.own_user import upload_photo
-from tests.support.storage import list_stored_files
+from tests.support.storage import list_stored_files, patch_storage_to_fail
 from wabi.core.images import MAX_IMAGE_BYTES
 from wabi.profiles.photos import THUMBNAIL_SIDE
 
@@ -83,6 +83,32 @@ async def test_deletion_removes_the_url_and_the_files(client, settings, helper):
     response = await client.delete("/me/photo", headers=helper.headers)
 
     assert (response.json()["profile"]["photoUrl"], list_stored_files(settings)) == (None, [])
+
+
+@pytest.mark.usefixtures("photo_url")
+async def test_deletion_can_be_retried_after_a_storage_outage(client, settings, helper):
+    with patch_storage_to_fail("rm"):
+        await client.delete("/me/photo", headers=helper.headers)
+
+    await client.delete("/me/photo", headers=helper.headers)
+
+    assert list_stored_files(settings) == []
+
+
+async def test_storage_outage_during_an_upload_keeps_the_photo(client, helper, photo_url):
+    with patch_storage_to_fail("pipe_file"):
+        response = await upload_photo(client, helper)
+
+    assert response.status_code == 503
+    assert (await client.get(photo_url, headers=helper.headers)).status_code == 200
+
+
+async def test_missing_file_is_not_an_outage(client, factory):
+    helper = await factory.create_helper(photo_path="photos/missing")
+
+    response = await client.get(f"/users/{helper.id}/photo", headers=helper.headers)
+
+    assert response.status_code == 404
 
 
 async def test_only_the_viewer_may_cache_the_photo(client, helper, photo_url):

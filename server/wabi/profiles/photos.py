@@ -2,17 +2,16 @@
 
 import secrets
 from enum import StrEnum, auto
-from functools import partial
 from uuid import UUID
 
 from PIL import Image, ImageOps
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wabi.core.database import run_after_commit
 from wabi.core.errors import NotFoundError
 from wabi.core.images import decode_image, encode_jpeg
 from wabi.core.storage import FileStorage
 from wabi.profiles.access import get_visible_user
+from wabi.profiles.models import Profile
 from wabi.profiles.summaries import find_profile, get_own_profile, is_photo_visible
 from wabi.users.guards import lock_users
 from wabi.users.models import User
@@ -44,15 +43,25 @@ def encode_photo_files(content: bytes) -> PhotoFiles:
 async def save_photo(
     session: AsyncSession, *, storage: FileStorage, user: User, files: PhotoFiles
 ) -> OwnUser:
-    photo_path = f"photos/{user.id}/{secrets.token_hex(4)}"
-    await _replace_photo_path(session, storage=storage, user=user, photo_path=photo_path)
+    profile = await _lock_profile(session, user)
+    user_directory = build_photo_directory(user.id)
+    # These include the files of an upload that failed.
+    earlier_paths = await storage.list_files(user_directory)
+    if profile.photo_path:
+        earlier_paths.append(profile.photo_path)
+    profile.photo_path = f"{user_directory}/{secrets.token_hex(4)}"
     for size, file_content in files.items():
-        await storage.write_file(_build_file_path(photo_path, size), file_content)
+        await storage.write_file(_build_file_path(profile.photo_path, size), file_content)
+    for path in earlier_paths:
+        await storage.delete_path(path)
     return await build_own_user(session, user=user)
 
 
 async def delete_photo(session: AsyncSession, *, storage: FileStorage, user: User) -> OwnUser:
-    await _replace_photo_path(session, storage=storage, user=user, photo_path=None)
+    profile = await _lock_profile(session, user)
+    # Before the commit: if the storage fails, the photo still shows and the user can retry.
+    await storage.delete_path(build_photo_directory(user.id))
+    profile.photo_path = None
     return await build_own_user(session, user=user)
 
 
@@ -70,14 +79,13 @@ async def read_photo(
         raise NotFoundError("Photo") from error
 
 
-async def _replace_photo_path(
-    session: AsyncSession, *, storage: FileStorage, user: User, photo_path: str | None
-) -> None:
+def build_photo_directory(user_id: UUID) -> str:
+    return f"photos/{user_id}"
+
+
+async def _lock_profile(session: AsyncSession, user: User) -> Profile:
     await lock_users(session, caller=user)
-    profile = await get_own_profile(session, user=user)
-    if profile.photo_path:
-        run_after_commit(session, partial(storage.delete_path, profile.photo_path))
-    profile.photo_path = photo_path
+    return await get_own_profile(session, user=user)
 
 
 def _build_file_path(photo_path: str, size: PhotoSize) -> str:

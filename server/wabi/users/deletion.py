@@ -9,6 +9,7 @@ from wabi.connections.closing import close_connections
 from wabi.notifications.models import PendingNotification
 from wabi.posts.models import JobPost
 from wabi.profiles.models import FamilyProfile, HelperProfile
+from wabi.profiles.photos import build_photo_directory
 from wabi.resources import Resources
 from wabi.reviews.models import Review
 from wabi.safety.models import Block
@@ -37,7 +38,7 @@ async def delete_account(session: AsyncSession, *, resources: Resources, user: U
     await session.flush()
     # Before the commit: if the store fails, the account still exists and the user can retry.
     await ImageStore(resources.settings).delete_user_images(user.id)
-    await resources.storage.delete_path(f"photos/{user.id}")
+    await resources.storage.delete_path(build_photo_directory(user.id))
 
 
 async def _erase_records(session: AsyncSession, user_id: UUID) -> None:
