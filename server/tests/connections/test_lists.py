@@ -125,6 +125,15 @@ async def test_block_leaves_only_the_name_on_both_sides(
     assert [other_user["areaName"], connection["post"], connection["distanceKm"]] == [None] * 3
 
 
+@pytest.mark.parametrize("state", ["declined", "withdrawn"])
+async def test_closed_request_does_not_locate_an_unlisted_user(factory, get_connection, state):
+    pair = await create_pair(factory, state, helper=await factory.create_helper(is_available=False))
+
+    connection = await get_connection(pair, "family")
+
+    assert (connection["otherUser"]["areaName"], connection["distanceKm"]) == (None, None)
+
+
 async def test_deleted_user_has_no_name(client, factory, get_connection):
     pair = await create_pair(factory)
     await client.delete("/me", headers=pair.helper.headers)

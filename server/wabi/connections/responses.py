@@ -68,7 +68,8 @@ class ConnectionBatch:
         other_user, other_profile = self.users[connection.get_other_user_id(viewer_id)]
         state = connection.current_state
         is_requester = viewer_id == connection.requester_id
-        is_profile_visible = other_user.is_reachable and not row.is_blocked
+        is_closed_request = state in (ConnectionState.DECLINED, ConnectionState.WITHDRAWN)
+        is_profile_visible = other_user.is_reachable and not (row.is_blocked or is_closed_request)
         summary = build_user_summary(other_user, other_profile, viewer=viewer)
         distance_km = _compute_distance_km(viewer_profile, other_profile, row.post)
         return ConnectionResponse(

@@ -28,7 +28,7 @@ class ConnectionResponse(Schema):
     state: ConnectionState
     is_requester: bool
     other_user: UserSummary
-    """Only the name after a block or a suspension; not even that after deletion."""
+    """Only the name after a decline, withdrawal, block or suspension; no name after deletion."""
     is_profile_visible: bool
     is_chat_open: bool
     """False unless the state is `active`, and while the other user is suspended or detached."""
