@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.sockets import open_socket
 from wabi.chat import sockets
+from wabi.core.clock import get_current_time
 
 
 async def get_closure(socket):
@@ -85,7 +86,8 @@ async def test_suspended_user_receives_nothing_after_the_error(pair, helper_sock
 
 
 async def test_open_socket_is_closed_when_its_session_expires(server_address, helper, sql):
-    sql.execute("UPDATE auth_sessions SET expires_at = now() + interval '0.2 seconds'")
+    # The token's own expiry is unchanged, so only the socket's timer can close it.
+    sql.execute("UPDATE auth_sessions SET expires_at = %s", [get_current_time()])
 
     assert await authenticate_until_closed(server_address, helper.token) == ("invalid_token", 1008)
 

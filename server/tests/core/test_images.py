@@ -1,9 +1,9 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import Image
 
-from tests.support.images import create_image_bytes
+from tests.support.images import create_camera_photo, create_image_bytes
 from wabi.core.errors import ContentTooLargeError, InvalidInputError
 from wabi.core.images import MAX_IMAGE_BYTES, decode_image, encode_jpeg
 
@@ -13,27 +13,19 @@ def reencode_image(content):
     return Image.open(BytesIO(encode_jpeg(image, quality=80)))
 
 
-@pytest.fixture
-def rotated_photo_with_gps():
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
-    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (9.0, 1.0, 2.0)}
-    return create_image_bytes((64, 48), exif=exif, comment="Taken at home")
+def test_applies_the_exif_orientation():
+    assert reencode_image(create_camera_photo()).size == (48, 64)
 
 
-def test_applies_the_exif_orientation(rotated_photo_with_gps):
-    assert reencode_image(rotated_photo_with_gps).size == (48, 64)
-
-
-def test_applies_the_orientation_despite_a_damaged_gps_tag(rotated_photo_with_gps):
+def test_applies_the_orientation_despite_a_damaged_gps_tag():
     rational_latitude_tag, undefined_latitude_tag = b"\0\2\0\5", b"\0\2\0\7"
-    content = rotated_photo_with_gps.replace(rational_latitude_tag, undefined_latitude_tag)
+    content = create_camera_photo().replace(rational_latitude_tag, undefined_latitude_tag)
 
     assert reencode_image(content).size == (48, 64)
 
 
-def test_removes_metadata(rotated_photo_with_gps):
-    assert {"exif", "comment"}.isdisjoint(reencode_image(rotated_photo_with_gps).info)
+def test_removes_metadata():
+    assert {"exif", "comment"}.isdisjoint(reencode_image(create_camera_photo()).info)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])

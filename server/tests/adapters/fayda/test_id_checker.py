@@ -4,8 +4,9 @@ import asyncio
 import logging
 from datetime import timedelta
 from io import BytesIO
-from unittest.mock import AsyncMock
+from unittest.mock import AsyncMock, patch
 
+import httpx
 import pytest
 from celery.signals import before_task_publish
 from PIL import Image
@@ -16,6 +17,7 @@ from tests.support.jobs import run_queued_jobs
 from tests.support.polling import wait_until
 from tests.support.verification import PASSING_ID_NUMBER
 from wabi.adapters.fayda.connection import PROBE_INTERVAL
+from wabi.adapters.fayda.transport import SecretPathTransport
 from wabi.adapters.fayda_id_checker import FaydaIdChecker
 from wabi.verification.id_checker import PASSED
 
@@ -138,12 +140,11 @@ async def test_outage_at_confirmation_keeps_the_submission(applicant, issuer):
     assert (status["requiresIssuerCode"], status["remainingAttempts"]) == (True, 3)
 
 
-async def test_issuer_timeout_leaves_the_submission_pending(applicant, issuer, fayda_settings):
-    await applicant.get_status()
-    fayda_settings.timeout_seconds = 1
-    issuer.response_allowed.clear()
+async def test_issuer_timeout_leaves_the_submission_pending(applicant):
+    read_timeout = httpx.ReadTimeout("No response")
 
-    status = (await applicant.submit_verification()).json()
+    with patch.object(SecretPathTransport, "handle_async_request", side_effect=read_timeout):
+        status = (await applicant.submit_verification()).json()
 
     assert (status["result"], status["requiresIssuerCode"]) == ("pending", True)
 
