@@ -1,6 +1,6 @@
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 
@@ -12,11 +12,13 @@ const CIRCLE_ALPHA_HEX = '29';
 const PinMap = ({ coordinates, radiusMeters, onChange, accessibilityLabel, style }) => {
   const { colors, isDark } = useTheme();
   const mapRef = useRef(null);
+  const [isMapReady, setIsMapReady] = useState(false);
   const { lat: latitude, lng: longitude } = coordinates;
 
+  // Until the map is ready, Android ignores the command and iOS runs it at the world's zoom level.
   useEffect(() => {
-    mapRef.current.animateCamera({ center: { latitude, longitude } });
-  }, [latitude, longitude]);
+    if (isMapReady) mapRef.current.animateCamera({ center: { latitude, longitude } });
+  }, [isMapReady, latitude, longitude]);
 
   const movePin = ({ nativeEvent: { coordinate } }) =>
     onChange({ lat: coordinate.latitude, lng: coordinate.longitude });
@@ -29,6 +31,7 @@ const PinMap = ({ coordinates, radiusMeters, onChange, accessibilityLabel, style
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
+      onMapReady={() => setIsMapReady(true)}
       onPress={movePin}
       onPoiClick={movePin}
       accessibilityLabel={accessibilityLabel}

@@ -39,8 +39,15 @@ it.each([
   expect(onChange).toHaveBeenCalledWith({ lat: 9.03, lng: 38.75 });
 });
 
+it('does not move the camera before the map is ready', () => {
+  renderMap();
+
+  expect(animateCamera).not.toHaveBeenCalled();
+});
+
 it('follows a change of coordinates', () => {
   renderMap();
+  fireEvent(screen.UNSAFE_getByType('MapView'), 'mapReady');
 
   screen.rerender(createMap({ lat: 7.06, lng: 38.48 }));
 
