@@ -5,6 +5,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { NotoSansEthiopic_400Regular } from '@expo-google-fonts/noto-sans-ethiopic/400Regular';
 import { NotoSansEthiopic_600SemiBold } from '@expo-google-fonts/noto-sans-ethiopic/600SemiBold';
 import { NotoSansEthiopic_700Bold } from '@expo-google-fonts/noto-sans-ethiopic/700Bold';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 
 // Android below API 29 loads one weight per family, so each weight is a family of its own.
 export const FONT_ASSETS = {
@@ -15,6 +16,8 @@ export const FONT_ASSETS = {
   NotoSansEthiopic_400Regular,
   NotoSansEthiopic_600SemiBold,
   NotoSansEthiopic_700Bold,
+  // The icon component would load it after its first render, which has no glyph and no width.
+  Ionicons,
 };
 
 export const FONT_FAMILIES = {
