@@ -1,7 +1,10 @@
 const WHOLE_NUMBER_PATTERN = /^(\d+|\d{1,3}([,.\s]\d{3})+)$/;
 
 // All four languages group digits as en-US does, and devices often lack om and ti locale data.
-export const formatNumber = (number) => number.toLocaleString('en-US');
+// One instance is shared, because Hermes builds a native formatter on each `toLocaleString` call.
+const numberFormat = new Intl.NumberFormat('en-US');
+
+export const formatNumber = (number) => numberFormat.format(number);
 
 export const formatNumberRange = (min, max) =>
   min === max ? formatNumber(min) : `${formatNumber(min)}–${formatNumber(max)}`;
