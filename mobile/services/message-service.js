@@ -1,10 +1,10 @@
 import { apiClient } from './api-client';
 
-/** @typedef {import('../types/api').components['schemas']['MessageResponse']} Message */
+/** @typedef {import('../types/api').components['schemas']} Schemas */
 
 /**
  * Returns one page, newest first. `after` and `before` are exclusive sequence numbers.
- * @returns {Promise<{items: Message[], nextCursor: string | null}>}
+ * @returns {Promise<Schemas['Page_MessageResponse_']>}
  */
 export const fetchMessages = async (connectionId, { after, before, cursor }) => {
   const params = { after, before, cursor };

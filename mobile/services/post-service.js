@@ -9,10 +9,16 @@ export const fetchOwnPosts = async (cursor) =>
 /** @returns {Promise<Schemas['OwnPost'] | Schemas['PublicPost']>} */
 export const fetchPost = async (postId) => (await apiClient.get(`/posts/${postId}`)).data;
 
-/** @param {Schemas['PostInput']} post */
+/**
+ * @param {Schemas['PostInput']} post
+ * @returns {Promise<Schemas['OwnPost']>}
+ */
 export const createPost = async (post) => (await apiClient.post('/posts', post)).data;
 
-/** @param {Schemas['PostInput']} post */
+/**
+ * @param {Schemas['PostInput']} post
+ * @returns {Promise<Schemas['OwnPost']>}
+ */
 export const updatePost = async (postId, post) =>
   (await apiClient.put(`/posts/${postId}`, post)).data;
 

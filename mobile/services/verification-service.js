@@ -12,6 +12,7 @@ export const fetchVerificationStatus = async () =>
 
 /**
  * The images are upload parts. `onProgress` receives the sent fraction, from 0 to 1.
+ * @param {Omit<Schemas['VerificationSubmission'], 'blink'>} submission
  * @returns {Promise<Schemas['VerificationStatus']>}
  */
 export const submitVerification = async (
