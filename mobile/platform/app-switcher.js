@@ -9,8 +9,11 @@ const setCoverEnabled = Platform.select({
       ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
       : ScreenCapture.disableAppSwitcherProtectionAsync(),
   // Android blanks the switcher's thumbnail through FLAG_SECURE, which also blocks screenshots.
-  android: (isEnabled) =>
-    isEnabled ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync(),
+  android: async (isEnabled) => {
+    // The library ignores a repeated request, although a recreated activity has lost the flag.
+    await ScreenCapture.allowScreenCaptureAsync();
+    if (isEnabled) await ScreenCapture.preventScreenCaptureAsync();
+  },
 });
 
 export const appSwitcher = { setCoverEnabled };
