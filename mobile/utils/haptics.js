@@ -2,8 +2,6 @@ import * as Haptics from 'expo-haptics';
 
 export const playSelectionHaptic = () => Haptics.selectionAsync();
 
-export const playImpactHaptic = () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
-
 export const playSuccessHaptic = () =>
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
 

@@ -13,8 +13,12 @@ const LABELS = { promptMessage: 'Unlock Wabi', cancelLabel: 'Cancel' };
 
 beforeEach(() => getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET));
 
-it('is available on a device with only a passcode', async () => {
-  expect(await biometrics.isAvailable()).toBe(true);
+it('prompts on a device with only a passcode', async () => {
+  authenticateAsync.mockResolvedValue({ success: true });
+
+  await biometrics.authenticate(LABELS);
+
+  expect(authenticateAsync).toHaveBeenCalledWith(LABELS);
 });
 
 it.each([

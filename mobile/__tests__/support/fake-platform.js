@@ -51,7 +51,7 @@ export const createFakePlatform = () => ({
     getCurrentCoordinates: mockAsync({ status: 'located', coordinates: { lat: 8.99, lng: 38.79 } }),
   },
   TimePicker: (props) => <View testID="time-picker" {...props} />,
-  biometrics: { isAvailable: mockAsync(true), authenticate: mockAsync('success') },
+  biometrics: { authenticate: mockAsync('success') },
   appSwitcher: { setCoverEnabled: mockAsync() },
   systemPrompt: { isOpen: jest.fn(() => false) },
   push: {
