@@ -55,7 +55,7 @@ export const createIdNumber = (suffix = '1000') => `${createDigits(8)}${suffix}`
 
 /** Arranges test data through the HTTP API. A user is `{id, phone, token, language, …}`. */
 export const createApi = ({ request, sql, language: defaultLanguage }) => {
-  const send = async (user, method, route, options) => {
+  const sendRequest = async (user, method, route, options) => {
     const response = await request.fetch(`${process.env.E2E_API_URL}${route}`, {
       method,
       headers: user ? { Authorization: `Bearer ${user.token}` } : {},
@@ -66,15 +66,15 @@ export const createApi = ({ request, sql, language: defaultLanguage }) => {
     return body ? JSON.parse(body) : null;
   };
 
-  const call = (user, method, route, data) => send(user, method, route, { data });
+  const call = (user, method, route, data) => sendRequest(user, method, route, { data });
 
   const getSignInCode = async (phone) =>
-    (await send(null, 'GET', '/dev/sign-in-code', { params: { phone } })).code;
+    (await sendRequest(null, 'GET', '/dev/sign-in-code', { params: { phone } })).code;
 
   const submitVerification = (user, idNumber) => {
     const buffer = readFileSync(require.resolve('../../mobile/assets/icon.png'));
     const image = { name: 'image.png', mimeType: 'image/png', buffer };
-    return send(user, 'POST', '/verification', {
+    return sendRequest(user, 'POST', '/verification', {
       multipart: { idNumber, dob: '1995-03-10', idPhoto: image, selfie: image, blink: true },
     });
   };

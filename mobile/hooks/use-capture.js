@@ -31,7 +31,7 @@ export const useCapture = ({ format, onCaptured }) => {
     if (appState !== 'active') stopCapture();
   });
 
-  /** `runSequence` receives `wait(durationMs)` and `takeStill({view, frame})`. */
+  /** `runSequence` receives `waitForDuration(durationMs)` and `takeStill({view, frame})`. */
   const startCapture = async (runSequence) => {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
@@ -40,7 +40,7 @@ export const useCapture = ({ format, onCaptured }) => {
     const throwIfAborted = () => {
       if (signal.aborted) throw new Error('The capture was aborted');
     };
-    const wait = async (durationMs) => {
+    const waitForDuration = async (durationMs) => {
       await waitUnlessAborted(durationMs, signal);
       throwIfAborted();
     };
@@ -53,7 +53,7 @@ export const useCapture = ({ format, onCaptured }) => {
 
     setState('capturing');
     try {
-      await runSequence({ wait, takeStill });
+      await runSequence({ waitForDuration, takeStill });
       onCaptured(photos);
     } catch {
       await deletePhotos(images, photos);

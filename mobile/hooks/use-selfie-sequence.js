@@ -14,12 +14,12 @@ export const useSelfieSequence = (onCaptured) => {
   const { startCapture, ...capture } = useCapture({ format: SELFIE_FORMAT, onCaptured });
   const [countdown, setCountdown] = useState(null);
 
-  const runSequence = async ({ wait, takeStill }) => {
+  const runSequence = async ({ waitForDuration, takeStill }) => {
     for (const [poseIndex, pose] of SELFIE_POSES.entries()) {
       try {
         for (let seconds = pose.countdownSeconds; seconds > 0; seconds -= 1) {
           setCountdown({ poseIndex, remainingSeconds: seconds });
-          await wait(SECOND_MS);
+          await waitForDuration(SECOND_MS);
         }
         setCountdown({ poseIndex, remainingSeconds: 0 });
         await takeStill({ view: VIEW_SIZE, frame: VIEW_SIZE });
