@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-/** Refetches a stale `query` when its screen is focused, because a tab mounts only once. */
+/** Refetches a stale `query` on each return to its screen, which stays mounted meanwhile. */
 export const useRefetchOnFocus = ({ isStale, refetch }) => {
   const navigation = useNavigation();
 

@@ -7,7 +7,6 @@ import Header from '../../components/ui/header';
 import QueryRefreshControl from '../../components/ui/query-refresh-control';
 import Screen from '../../components/ui/screen';
 import TabHeader from '../../components/ui/tab-header';
-import { useRefetchOnFocus } from '../../hooks/use-refetch-on-focus';
 import { useReports } from '../../hooks/use-reports';
 
 /** Serves the tab `Safety` and the stack route `SafetyTips`, which needs no session. */
@@ -16,7 +15,6 @@ const SafetyScreen = ({ navigation, route }) => {
   const reportsQuery = useReports();
   const title = t('safety.title');
   const isTab = route.name === 'Safety';
-  useRefetchOnFocus(reportsQuery);
 
   return (
     <Screen
