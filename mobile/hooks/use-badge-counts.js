@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { QUERY_KEYS } from '../constants/query-keys';
 import { fetchBadgeCounts } from '../services/user-service';
-
-export const BADGE_COUNTS_QUERY_KEY = ['badge-counts'];
 
 const EMPTY_COUNTS = { incomingRequestCount: 0, unreadMessageCount: 0 };
 
 export const useBadgeCounts = () =>
-  useQuery({ queryKey: BADGE_COUNTS_QUERY_KEY, queryFn: fetchBadgeCounts }).data ?? EMPTY_COUNTS;
+  useQuery({ queryKey: QUERY_KEYS.badgeCounts, queryFn: fetchBadgeCounts }).data ?? EMPTY_COUNTS;

@@ -1,27 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { BADGE_COUNTS_QUERY_KEY } from './use-badge-counts';
 import { usePagedQuery } from './use-paged-query';
-import { refreshQueries } from '../services/refresh-queries';
+import { QUERY_KEYS } from '../constants/query-keys';
+import { refreshQueries } from '../services/query-cache';
 import { blockUser, fetchBlocks, unblockUser } from '../services/safety-service';
 
-const BLOCKS_QUERY_KEY = ['blocks'];
 const FILTERED_QUERY_KEYS = [
-  ['users'],
-  ['posts'],
-  ['matches'],
-  ['connections'],
-  BADGE_COUNTS_QUERY_KEY,
+  QUERY_KEYS.users,
+  QUERY_KEYS.posts,
+  QUERY_KEYS.matches,
+  QUERY_KEYS.connections,
+  QUERY_KEYS.badgeCounts,
 ];
 
 /** Refreshes every query that a block filters. Resolves when the list of blocks is current. */
 const refreshBlockQueries = () => {
   FILTERED_QUERY_KEYS.forEach(refreshQueries);
-  return refreshQueries(BLOCKS_QUERY_KEY);
+  return refreshQueries(QUERY_KEYS.blocks);
 };
 
 export const useBlocks = () =>
-  usePagedQuery({ queryKey: BLOCKS_QUERY_KEY, fetchPage: fetchBlocks });
+  usePagedQuery({ queryKey: QUERY_KEYS.blocks, fetchPage: fetchBlocks });
 
 /** Unlike a callback of `mutate`, `onSuccess` also runs when the change has unmounted the caller. */
 const useBlockMutation = (mutationFn, onSuccess) =>
@@ -33,6 +32,6 @@ const useBlockMutation = (mutationFn, onSuccess) =>
     },
   });
 
-export const useBlockUser = ({ onSuccess } = {}) => useBlockMutation(blockUser, onSuccess);
+export const useBlockUser = ({ onSuccess }) => useBlockMutation(blockUser, onSuccess);
 
 export const useUnblockUser = ({ onSuccess }) => useBlockMutation(unblockUser, onSuccess);

@@ -15,7 +15,7 @@ import {
   postConnectionAction,
   requestConnection,
 } from '../services/connection-service';
-import { refreshQueries } from '../services/refresh-queries';
+import { refreshQueries } from '../services/query-cache';
 
 export const useConnections = (view) =>
   usePagedQuery({

@@ -1,22 +1,21 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { ME_QUERY_KEY } from '../services/session-service';
+import { QUERY_KEYS } from '../constants/query-keys';
+import { replaceQueryData } from '../services/query-cache';
 import { fetchMe, updateMe } from '../services/user-service';
 import { useAuthStore } from '../stores/auth-store';
 
-export { ME_QUERY_KEY };
+// Each response replaces the whole user, so updates must finish in the order they were made.
+export const ME_MUTATION_SCOPE = { id: 'me' };
 
 export const useMe = () => {
   const isSignedIn = useAuthStore((state) => state.status === 'signedIn');
-  return useQuery({ queryKey: ME_QUERY_KEY, queryFn: fetchMe, enabled: isSignedIn });
+  return useQuery({ queryKey: QUERY_KEYS.me, queryFn: fetchMe, enabled: isSignedIn });
 };
 
-export const useUpdateMe = () => {
-  const queryClient = useQueryClient();
-  return useMutation({
+export const useUpdateMe = () =>
+  useMutation({
     mutationFn: updateMe,
-    // Each response replaces the whole user, so updates must finish in the order they were made.
-    scope: { id: 'me' },
-    onSuccess: (me) => queryClient.setQueryData(ME_QUERY_KEY, me),
+    scope: ME_MUTATION_SCOPE,
+    onSuccess: (me) => replaceQueryData(QUERY_KEYS.me, me),
   });
-};

@@ -1,6 +1,7 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { usePagedQuery } from './use-paged-query';
+import { QUERY_KEYS } from '../constants/query-keys';
 import {
   changePostState,
   createPost,
@@ -9,51 +10,43 @@ import {
   fetchPost,
   updatePost,
 } from '../services/post-service';
+import { refreshQueries, replaceQueryData } from '../services/query-cache';
 
-const OWN_POSTS_QUERY_KEY = ['posts', 'own'];
-const buildPostQueryKey = (postId) => ['posts', 'detail', postId];
+const getPostQueryKey = (postId) => [...QUERY_KEYS.postDetails, postId];
 
 export const useOwnPosts = () =>
-  usePagedQuery({ queryKey: OWN_POSTS_QUERY_KEY, fetchPage: fetchOwnPosts });
+  usePagedQuery({ queryKey: QUERY_KEYS.ownPosts, fetchPage: fetchOwnPosts });
 
 export const usePost = (postId) =>
   useQuery({
-    queryKey: buildPostQueryKey(postId),
+    queryKey: getPostQueryKey(postId),
     queryFn: () => fetchPost(postId),
     enabled: Boolean(postId),
   });
 
 /** Resolves once the list of own posts shows the change. Scores refresh in the background. */
-const refreshPostQueries = (queryClient) => {
-  for (const queryKey of [['posts', 'detail'], ['matches'], ['users']]) {
-    queryClient.invalidateQueries({ queryKey });
-  }
-  return queryClient.invalidateQueries({ queryKey: OWN_POSTS_QUERY_KEY });
+const refreshPostQueries = () => {
+  [QUERY_KEYS.postDetails, QUERY_KEYS.matches, QUERY_KEYS.users].forEach(refreshQueries);
+  return refreshQueries(QUERY_KEYS.ownPosts);
 };
 
 /** Creates a post when `postId` is undefined. */
-export const useSavePost = (postId) => {
-  const queryClient = useQueryClient();
-
-  return useMutation({
+export const useSavePost = (postId) =>
+  useMutation({
     mutationFn: (post) => (postId ? updatePost(postId, post) : createPost(post)),
     onSuccess: (post) => {
-      queryClient.setQueryData(buildPostQueryKey(post.id), post);
-      return refreshPostQueries(queryClient);
+      replaceQueryData(getPostQueryKey(post.id), post);
+      return refreshPostQueries();
     },
   });
-};
 
 /** The mutation takes 'pause', 'reopen', 'close' or 'delete'. */
-export const usePostAction = (postId) => {
-  const queryClient = useQueryClient();
-
-  return useMutation({
+export const usePostAction = (postId) =>
+  useMutation({
     mutationFn: (action) =>
       action === 'delete' ? deletePost(postId) : changePostState(postId, action),
     onSuccess: () => {
       // Not awaited: the refresh unmounts the menu of a deleted post, and its callbacks with it.
-      refreshPostQueries(queryClient);
+      refreshPostQueries();
     },
   });
-};

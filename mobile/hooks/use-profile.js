@@ -1,25 +1,24 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
-import { ME_QUERY_KEY } from './use-me';
+import { ME_MUTATION_SCOPE } from './use-me';
+import { QUERY_KEYS } from '../constants/query-keys';
 import { usePlatform } from '../platform/platform-context';
 import { deletePhoto, saveProfile, uploadPhoto } from '../services/profile-service';
+import { refreshQueries, replaceQueryData } from '../services/query-cache';
+import { queryClient } from '../services/query-client';
 
 // Scores and distances in these queries derive from the user's own profile.
-const DEPENDENT_QUERY_KEYS = [['matches'], ['users'], ['posts']];
+const DEPENDENT_QUERY_KEYS = [QUERY_KEYS.matches, QUERY_KEYS.users, QUERY_KEYS.posts];
 
-/** Returns a function that caches `me`. Caching a user's first profile ends onboarding. */
-export const useCacheProfile = () => {
-  const queryClient = useQueryClient();
-  return (me) => {
-    queryClient.setQueryData(ME_QUERY_KEY, me);
-    DEPENDENT_QUERY_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
-  };
+/** Caching a user's first profile ends onboarding. */
+export const cacheProfile = (me) => {
+  replaceQueryData(QUERY_KEYS.me, me);
+  DEPENDENT_QUERY_KEYS.forEach(refreshQueries);
 };
 
 /** Takes `{ photo }`: uploads `photo`, or deletes the saved photo when it is null. */
 export const useChangePhoto = () => {
   const { images } = usePlatform();
-  const cacheProfile = useCacheProfile();
   return useMutation({
     mutationFn: async ({ photo }) =>
       photo ? uploadPhoto(await images.createUploadPart(photo, 'photo.jpg')) : deletePhoto(),
@@ -34,7 +33,6 @@ export const useChangePhoto = () => {
  */
 export const useSaveProfile = () => {
   const changePhoto = useChangePhoto();
-  const cacheProfile = useCacheProfile();
   return useMutation({
     mutationFn: async ({ profile, photoChange }) => {
       const me = await saveProfile(profile);
@@ -48,17 +46,14 @@ export const useSaveProfile = () => {
         return { me, photoError };
       }
     },
-    scope: { id: 'me' },
+    scope: ME_MUTATION_SCOPE,
   });
 };
 
-export const useSetAvailability = () => {
-  const queryClient = useQueryClient();
-  const cacheProfile = useCacheProfile();
-  return useMutation({
+export const useSetAvailability = () =>
+  useMutation({
     mutationFn: (isAvailable) =>
-      saveProfile({ ...queryClient.getQueryData(ME_QUERY_KEY).profile, isAvailable }),
-    scope: { id: 'me' },
+      saveProfile({ ...queryClient.getQueryData(QUERY_KEYS.me).profile, isAvailable }),
+    scope: ME_MUTATION_SCOPE,
     onSuccess: cacheProfile,
   });
-};

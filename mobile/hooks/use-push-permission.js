@@ -1,9 +1,9 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { QUERY_KEYS } from '../constants/query-keys';
 import { usePlatform } from '../platform/platform-context';
-
-const PERMISSION_QUERY_KEY = ['push-permission'];
+import { replaceQueryData } from '../services/query-cache';
 
 const getPermissionState = ({ status, canAskAgain }) => {
   if (status === 'granted') return 'granted';
@@ -17,10 +17,9 @@ const getPermissionState = ({ status, canAskAgain }) => {
 export const usePushPermission = () => {
   const { t } = useTranslation();
   const { push } = usePlatform();
-  const queryClient = useQueryClient();
 
   const { data: state, isFetchedAfterMount: isCurrent } = useQuery({
-    queryKey: PERMISSION_QUERY_KEY,
+    queryKey: QUERY_KEYS.pushPermission,
     queryFn: async () => getPermissionState(await push.getPermission()),
     networkMode: 'always',
     // A stale query is read again on each return to the app, as from the system settings.
@@ -29,7 +28,7 @@ export const usePushPermission = () => {
 
   const requestPermission = async () => {
     const permission = await push.requestPermission({ channelName: t('notifications.channel') });
-    queryClient.setQueryData(PERMISSION_QUERY_KEY, getPermissionState(permission));
+    replaceQueryData(QUERY_KEYS.pushPermission, getPermissionState(permission));
   };
 
   return { state, isCurrent, requestPermission };

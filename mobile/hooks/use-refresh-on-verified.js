@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import { useMe } from './use-me';
-import { refreshQueries } from '../services/refresh-queries';
+import { refreshQueries } from '../services/query-cache';
 
 const ALL_QUERIES_KEY = [];
 

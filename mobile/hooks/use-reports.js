@@ -1,16 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { usePagedQuery } from './use-paged-query';
-import { refreshQueries } from '../services/refresh-queries';
+import { QUERY_KEYS } from '../constants/query-keys';
+import { refreshQueries } from '../services/query-cache';
 import { createReport, fetchReports } from '../services/safety-service';
 import { useAuthStore } from '../stores/auth-store';
-
-const REPORTS_QUERY_KEY = ['reports'];
 
 /** The query is disabled while signed out, because the Safety centre is public. */
 export const useReports = () =>
   usePagedQuery({
-    queryKey: REPORTS_QUERY_KEY,
+    queryKey: QUERY_KEYS.reports,
     fetchPage: fetchReports,
     enabled: useAuthStore((state) => state.status === 'signedIn'),
   });
@@ -19,6 +18,6 @@ export const useCreateReport = () =>
   useMutation({
     mutationFn: createReport,
     onSuccess: () => {
-      refreshQueries(REPORTS_QUERY_KEY);
+      refreshQueries(QUERY_KEYS.reports);
     },
   });

@@ -1,7 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { usePagedQuery } from './use-paged-query';
-import { refreshQueries } from '../services/refresh-queries';
+import { QUERY_KEYS } from '../constants/query-keys';
+import { refreshQueries } from '../services/query-cache';
 import {
   createReview,
   fetchReviewStatus,
@@ -10,17 +11,22 @@ import {
 } from '../services/review-service';
 
 // These queries contain a user's rating or reviews; `connections` includes the review status.
-const RATING_QUERY_KEYS = [['users'], ['posts'], ['matches'], ['connections']];
+const RATING_QUERY_KEYS = [
+  QUERY_KEYS.users,
+  QUERY_KEYS.posts,
+  QUERY_KEYS.matches,
+  QUERY_KEYS.connections,
+];
 
 export const useUserReviews = (userId) =>
   usePagedQuery({
-    queryKey: ['users', userId, 'reviews'],
+    queryKey: [...QUERY_KEYS.users, userId, 'reviews'],
     fetchPage: (cursor) => fetchUserReviews(userId, cursor),
   });
 
 export const useReviewStatus = (connectionId) =>
   useQuery({
-    queryKey: ['connections', 'review', connectionId],
+    queryKey: [...QUERY_KEYS.connectionReviews, connectionId],
     queryFn: () => fetchReviewStatus(connectionId),
   });
 

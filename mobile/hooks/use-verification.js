@@ -1,9 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { ME_QUERY_KEY, useMe } from './use-me';
+import { useMe } from './use-me';
+import { QUERY_KEYS } from '../constants/query-keys';
 import { usePlatform } from '../platform/platform-context';
-import { refreshQueries } from '../services/refresh-queries';
+import { refreshQueries, replaceQueryData } from '../services/query-cache';
 import {
   confirmIssuerCode,
   fetchVerificationStatus,
@@ -12,14 +13,13 @@ import {
 } from '../services/verification-service';
 import { getPollIntervalMs, hasNewerSubmission } from '../utils/verification-status';
 
-const STATUS_QUERY_KEY = ['verification', 'status'];
 const USER_STATES_BY_RESULT = { pending: 'pending', pass: 'verified', fail: 'rejected' };
 
 /** Also refetches `me` when it disagrees with the status, because onboarding has no socket. */
 export const useVerificationStatus = ({ shouldPoll = false } = {}) => {
   const { data: me } = useMe();
   const query = useQuery({
-    queryKey: STATUS_QUERY_KEY,
+    queryKey: QUERY_KEYS.verificationStatus,
     queryFn: fetchVerificationStatus,
     staleTime: 0,
     refetchInterval: ({ state }) =>
@@ -28,26 +28,21 @@ export const useVerificationStatus = ({ shouldPoll = false } = {}) => {
 
   const userState = query.data && (USER_STATES_BY_RESULT[query.data.result] ?? 'none');
   useEffect(() => {
-    if (userState && userState !== me.verification) refreshQueries(ME_QUERY_KEY);
+    if (userState && userState !== me.verification) refreshQueries(QUERY_KEYS.me);
   }, [userState, me.verification]);
 
   return query;
 };
 
-const useStatusMutation = (mutationFn) => {
-  const queryClient = useQueryClient();
-  return useMutation({
+const useStatusMutation = (mutationFn) =>
+  useMutation({
     mutationFn,
-    onSuccess: async (status) => {
-      await queryClient.cancelQueries({ queryKey: STATUS_QUERY_KEY });
-      queryClient.setQueryData(STATUS_QUERY_KEY, status);
-    },
+    onSuccess: (status) => replaceQueryData(QUERY_KEYS.verificationStatus, status),
     // The server may have acted on a request whose response was lost.
     onError: () => {
-      refreshQueries(STATUS_QUERY_KEY);
+      refreshQueries(QUERY_KEYS.verificationStatus);
     },
   });
-};
 
 const createUploadParts = async (images, photos) => {
   const [idPhoto, selfie, ...livenessFrames] = await Promise.all(

@@ -1,26 +1,23 @@
 import { fetchConnection } from './connection-service';
+import { refreshQueries, replaceQueryData } from './query-cache';
 import { queryClient } from './query-client';
-import { refreshQueries } from './refresh-queries';
+import { QUERY_KEYS } from '../constants/query-keys';
 import { getRevision } from '../utils/connection';
-
-const CONNECTION_DETAILS_QUERY_KEY = ['connections', 'detail'];
-const CONNECTION_LISTS_QUERY_KEY = ['connections', 'list'];
-const BADGE_COUNTS_QUERY_KEY = ['badge-counts'];
 
 // Profiles and posts contain the `connectStatus` of their Connect button.
 const DEPENDENT_QUERY_KEYS = [
-  CONNECTION_LISTS_QUERY_KEY,
-  BADGE_COUNTS_QUERY_KEY,
-  ['users'],
-  ['posts'],
+  QUERY_KEYS.connectionLists,
+  QUERY_KEYS.badgeCounts,
+  QUERY_KEYS.users,
+  QUERY_KEYS.posts,
 ];
 
 export const getConnectionQueryKey = (connectionId) => [
-  ...CONNECTION_DETAILS_QUERY_KEY,
+  ...QUERY_KEYS.connectionDetails,
   connectionId,
 ];
 
-export const getConnectionListQueryKey = (view) => [...CONNECTION_LISTS_QUERY_KEY, view];
+export const getConnectionListQueryKey = (view) => [...QUERY_KEYS.connectionLists, view];
 
 const getCachedConnection = (connectionId) =>
   queryClient.getQueryData(getConnectionQueryKey(connectionId));
@@ -32,17 +29,14 @@ const getCachedRevision = (connectionId) => {
 
 const isStale = (connection) => getRevision(connection) < getCachedRevision(connection.id);
 
-const storeConnection = (connection) => {
-  const queryKey = getConnectionQueryKey(connection.id);
-  // A response in flight can predate a suspension, which hides the number at the same revision.
-  queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, connection);
-};
+// A response in flight can predate a suspension, which hides the number at the same revision.
+const storeConnection = (connection) =>
+  replaceQueryData(getConnectionQueryKey(connection.id), connection);
 
 export const refreshDependentQueries = () => Promise.all(DEPENDENT_QUERY_KEYS.map(refreshQueries));
 
 export const refreshUnreadCounts = () =>
-  Promise.all([getConnectionListQueryKey('active'), BADGE_COUNTS_QUERY_KEY].map(refreshQueries));
+  Promise.all([getConnectionListQueryKey('active'), QUERY_KEYS.badgeCounts].map(refreshQueries));
 
 const loadConnection = async (connectionId) => {
   const connection = await fetchConnection(connectionId);
@@ -56,8 +50,8 @@ export const getConnectionQueryOptions = (connectionId) => ({
 
 /** Also reloads off-screen connections that hold a number, which would show when they open. */
 export const refreshConnections = async () => {
-  await refreshQueries(CONNECTION_DETAILS_QUERY_KEY);
-  const entries = queryClient.getQueriesData({ queryKey: CONNECTION_DETAILS_QUERY_KEY });
+  await refreshQueries(QUERY_KEYS.connectionDetails);
+  const entries = queryClient.getQueriesData({ queryKey: QUERY_KEYS.connectionDetails });
   for (const [, connection] of entries) {
     if (connection?.otherPhone) queryClient.prefetchQuery(getConnectionQueryOptions(connection.id));
   }
@@ -94,7 +88,7 @@ export const applyPhoneReveal = ({ connectionId, phone }) => {
 /** Returns the copy in a cached list without its number, because frames do not update lists. */
 export const findListedConnection = (connectionId) => {
   const connection = queryClient
-    .getQueriesData({ queryKey: CONNECTION_LISTS_QUERY_KEY })
+    .getQueriesData({ queryKey: QUERY_KEYS.connectionLists })
     .flatMap(([, list]) => list?.pages ?? [])
     .flatMap((page) => page.items)
     .find(({ id }) => id === connectionId);

@@ -1,13 +1,12 @@
 import { fetchMessages } from './message-service';
+import { refreshQueries } from './query-cache';
 import { queryClient } from './query-client';
-import { refreshQueries } from './refresh-queries';
+import { QUERY_KEYS } from '../constants/query-keys';
 import { getCatchUpStart, hasGap, markAsRead, mergeMessages } from '../utils/message-history';
-
-export const MESSAGES_QUERY_KEY = ['messages'];
 
 const MAX_RETAINED_MESSAGE_COUNT = 100;
 
-export const getMessagesQueryKey = (connectionId) => [...MESSAGES_QUERY_KEY, connectionId];
+export const getMessagesQueryKey = (connectionId) => [...QUERY_KEYS.messages, connectionId];
 
 const getHistory = (connectionId) =>
   queryClient.getQueryData(getMessagesQueryKey(connectionId)) ?? [];

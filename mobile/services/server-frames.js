@@ -5,19 +5,20 @@ import {
   refreshDependentQueries,
   refreshUnreadCounts,
 } from './connection-cache';
-import { applyNewMessage, applyReadReceipt, MESSAGES_QUERY_KEY } from './message-cache';
-import { refreshQueries } from './refresh-queries';
-import { endSession, ME_QUERY_KEY } from './session-service';
+import { applyNewMessage, applyReadReceipt } from './message-cache';
+import { refreshQueries } from './query-cache';
+import { endSession } from './session-service';
+import { QUERY_KEYS } from '../constants/query-keys';
 
 const refreshOwnUser = () => {
-  refreshQueries(ME_QUERY_KEY);
-  refreshQueries(['verification']);
+  refreshQueries(QUERY_KEYS.me);
+  refreshQueries(QUERY_KEYS.verificationStatus);
 };
 
 /** The server does not repeat the frames that were due while no socket was open. */
 const refreshLiveQueries = () => {
   refreshConnections();
-  refreshQueries(MESSAGES_QUERY_KEY);
+  refreshQueries(QUERY_KEYS.messages);
   refreshDependentQueries();
   refreshOwnUser();
 };

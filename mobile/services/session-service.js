@@ -3,11 +3,10 @@ import { Image } from 'expo-image';
 import { clearCache, startCachePersistence } from './cache-persistence';
 import { queryClient } from './query-client';
 import { deleteToken, readToken, writeToken } from './token-storage';
+import { QUERY_KEYS } from '../constants/query-keys';
 import { useAuthStore } from '../stores/auth-store';
 import { resetChatStore } from '../stores/chat-store';
 import { deleteOtherOutboxes, unloadOutbox } from '../stores/outbox-store';
-
-export const ME_QUERY_KEY = ['me'];
 
 /** Phones are often shared, so nothing of one session may appear in the next. */
 const clearUserData = async () => {
@@ -26,7 +25,7 @@ export const startSession = async ({ token, user }) => {
 
   await deleteOtherOutboxes(user.id);
   await startCachePersistence(user.id);
-  queryClient.setQueryData(ME_QUERY_KEY, user);
+  queryClient.setQueryData(QUERY_KEYS.me, user);
   useAuthStore.setState({
     status: 'signedIn',
     token,

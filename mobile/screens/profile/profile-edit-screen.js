@@ -14,7 +14,7 @@ import Card from '../../components/ui/card';
 import ConfirmSheet from '../../components/ui/confirm-sheet';
 import Header from '../../components/ui/header';
 import { useMe } from '../../hooks/use-me';
-import { useCacheProfile, useChangePhoto, useSaveProfile } from '../../hooks/use-profile';
+import { cacheProfile, useChangePhoto, useSaveProfile } from '../../hooks/use-profile';
 import { showToast } from '../../stores/toast-store';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { buildProfileBody, buildProfileValues } from '../../utils/profile-form';
@@ -27,7 +27,6 @@ const ProfileEditScreen = ({ navigation }) => {
   const form = useForm({ defaultValues: buildProfileValues(me), shouldFocusError: false });
   const saveProfile = useSaveProfile();
   const changePhoto = useChangePhoto();
-  const cacheProfile = useCacheProfile();
   const [isPhotoRetryOpen, setIsPhotoRetryOpen] = useState(false);
   const isOnboarding = !me.profile;
 

@@ -8,3 +8,9 @@ export const refreshQueries = async (queryKey) => {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
 };
+
+/** Caches `data` and discards the response in flight, which can predate it. */
+export const replaceQueryData = (queryKey, data) => {
+  queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, data);
+};

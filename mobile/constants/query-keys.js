@@ -1,0 +1,20 @@
+/** The key prefix of each kind of query. Refreshing a prefix refreshes every query below it. */
+export const QUERY_KEYS = {
+  badgeCounts: ['badge-counts'],
+  blocks: ['blocks'],
+  config: ['config'],
+  connections: ['connections'],
+  connectionDetails: ['connections', 'detail'],
+  connectionLists: ['connections', 'list'],
+  connectionReviews: ['connections', 'review'],
+  matches: ['matches'],
+  me: ['me'],
+  messages: ['messages'],
+  posts: ['posts'],
+  postDetails: ['posts', 'detail'],
+  ownPosts: ['posts', 'own'],
+  pushPermission: ['push-permission'],
+  reports: ['reports'],
+  users: ['users'],
+  verificationStatus: ['verification', 'status'],
+};
