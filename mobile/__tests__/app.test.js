@@ -1,21 +1,21 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createMe } from './support/factories';
+import { createFakePlatform } from './support/fake-platform';
 import { createRefusal, mockApi } from './support/mock-api';
 import { renderApp } from './support/render-app';
 import { getCurrentRoute } from './support/render-screen';
+import { QUERY_KEYS } from '../constants/query-keys';
 import { signOut } from '../services/auth-service';
 import { queryClient } from '../services/query-client';
-import { ME_QUERY_KEY } from '../services/session-service';
 import { useAuthStore } from '../stores/auth-store';
+import { findButton, getButton } from './support/interactions';
 
 const NEW_USER = createMe({ verification: 'none', verifiedAt: null, profile: null });
 
 const waitForRoute = (name) => waitFor(() => expect(getCurrentRoute().name).toBe(name));
 
-const setCachedMe = (me) => act(async () => queryClient.setQueryData(ME_QUERY_KEY, me));
-
-jest.useFakeTimers();
+const setCachedMe = (me) => act(async () => queryClient.setQueryData(QUERY_KEYS.me, me));
 
 describe('onboarding', () => {
   it('leads from a fresh install to verification in Afaan Oromoo', async () => {
@@ -24,12 +24,12 @@ describe('onboarding', () => {
     mockApi.onPost('/users').reply(201, { token: 'session-token', user: NEW_USER });
     const { user } = await renderApp();
 
-    await user.press(screen.getByRole('button', { name: 'Afaan Oromoo' }));
+    await user.press(getButton('Afaan Oromoo'));
     await user.paste(await screen.findByLabelText('Lakkoofsa bilbilaa'), '0911234567');
-    await user.press(screen.getByRole('button', { name: 'Koodii naaf ergaa' }));
+    await user.press(getButton('Koodii naaf ergaa'));
     await fireEventAsync.changeText(await screen.findByLabelText('Koodii dijiitii 6'), '481516');
     await user.press(await screen.findByRole('radio', { name: /Hojii nan barbaada/ }));
-    await user.press(screen.getByRole('button', { name: 'Akka hojjetaatti itti fufaa' }));
+    await user.press(getButton('Akka hojjetaatti itti fufaa'));
 
     await waitForRoute('Verification');
   });
@@ -101,13 +101,24 @@ describe('the end of a session', () => {
   });
 });
 
+it('opens the chat of the push that launched the app', async () => {
+  const platform = createFakePlatform();
+  platform.push.subscribeToTaps.mockImplementation((listener) => {
+    listener({ type: 'message_received', id: 'connection-id' });
+  });
+
+  await renderApp({ me: createMe(), platform });
+
+  await waitForRoute('Chat');
+});
+
 it('recovers from a crash that cached data caused', async () => {
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   mockApi.onGet('/me').reply(200, createMe());
   const { user } = await renderApp({ me: createMe() });
   await setCachedMe(createMe({ role: 'unknown' }));
 
-  await user.press(await screen.findByRole('button', { name: 'Try again' }));
+  await user.press(await findButton('Try again'));
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });

@@ -1,9 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import NotificationPrompt from '../../components/notifications/notification-prompt';
 import { usePushRegistration } from '../../hooks/use-push-registration';
 import { queryClient } from '../../services/query-client';
+import { advanceTime } from '../support/clock';
 import { createFakePlatform } from '../support/fake-platform';
+import { getButton } from '../support/interactions';
 import { getRequestBodies, mockApi } from '../support/mock-api';
 import { renderScreen, setOnline } from '../support/render-screen';
 
@@ -22,11 +24,9 @@ const renderRegistration = async ({ status = 'granted', deviceToken = DEVICE_TOK
   platform.push.getDeviceToken.mockResolvedValue(deviceToken);
   mockApi.onPut('/me/device-token').reply(204);
   const rendered = await renderScreen(RegistrationScreen, { platform });
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
   return rendered;
 };
-
-jest.useFakeTimers();
 
 it('sends the device token when the permission is granted', async () => {
   await renderRegistration();
@@ -37,7 +37,7 @@ it('sends the device token when the permission is granted', async () => {
 it('sends the device token as soon as the user allows notifications', async () => {
   const { user } = await renderRegistration({ status: 'undetermined' });
 
-  await user.press(screen.getByRole('button', { name: 'Turn on' }));
+  await user.press(getButton('Turn on'));
 
   await waitFor(() => expect(getSentTokens()).toEqual([DEVICE_TOKEN]));
 });

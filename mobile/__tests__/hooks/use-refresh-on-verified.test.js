@@ -1,13 +1,11 @@
+import { QUERY_KEYS } from '../../constants/query-keys';
 import { useRefreshOnVerified } from '../../hooks/use-refresh-on-verified';
 import { queryClient } from '../../services/query-client';
-import { ME_QUERY_KEY } from '../../services/session-service';
+import { advanceTime } from '../support/clock';
 import { createMe } from '../support/factories';
 import { renderScreen } from '../support/render-screen';
-import { advanceTime } from '../support/render-verification';
 
 const LIST_QUERY_KEY = ['posts'];
-
-jest.useFakeTimers();
 
 const Effects = () => useRefreshOnVerified();
 
@@ -19,7 +17,7 @@ it.each([
   await renderScreen(Effects, { me: createMe({ verification: previousState }) });
   queryClient.setQueryData(LIST_QUERY_KEY, []);
 
-  queryClient.setQueryData(ME_QUERY_KEY, createMe({ verification: nextState }));
+  queryClient.setQueryData(QUERY_KEYS.me, createMe({ verification: nextState }));
   await advanceTime(100);
 
   expect(queryClient.getQueryState(LIST_QUERY_KEY).isInvalidated).toBe(expected);

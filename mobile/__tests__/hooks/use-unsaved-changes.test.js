@@ -1,8 +1,7 @@
-import { screen } from '@testing-library/react-native';
-
 import Button from '../../components/ui/button';
 import ConfirmSheet from '../../components/ui/confirm-sheet';
 import { useUnsavedChanges } from '../../hooks/use-unsaved-changes';
+import { getButton } from '../support/interactions';
 import { getCurrentRoute, renderScreen } from '../support/render-screen';
 
 const FormScreen = ({ navigation, route }) => {
@@ -33,7 +32,7 @@ it.each([
   const { user } = await renderScreen(FormScreen, { params: { isDirty } });
 
   for (const name of buttonNames) {
-    await user.press(screen.getByRole('button', { name }));
+    await user.press(getButton(name));
   }
 
   expect(getCurrentRoute().name).toBe(expectedRouteName);

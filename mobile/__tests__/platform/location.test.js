@@ -9,7 +9,6 @@ beforeEach(() => {
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 9, longitude: 38.7 } });
 });
-afterEach(() => jest.useRealTimers());
 
 it("returns the device's coordinates", async () => {
   expect(await location.getCurrentCoordinates()).toEqual({
@@ -32,7 +31,6 @@ it('is unavailable when the user leaves location services off', async () => {
 });
 
 it('is unavailable when no position arrives before the timeout', async () => {
-  jest.useFakeTimers();
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 
   const pendingResult = location.getCurrentCoordinates();

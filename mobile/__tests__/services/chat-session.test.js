@@ -11,7 +11,6 @@ import {
   completeHandshake,
   emitFrame,
   enqueueBody,
-  getSentBodies,
   refuseLastMessage,
   restartApp,
   startApp,
@@ -19,11 +18,9 @@ import {
 } from '../support/chat-session';
 import { createMe } from '../support/factories';
 import { createFakePlatform } from '../support/fake-platform';
-import { getLatestSocket, installFakeWebSocket } from '../support/fake-web-socket';
+import { getLatestSocket, getSentBodies } from '../support/fake-web-socket';
 
 beforeEach(() => {
-  jest.useFakeTimers();
-  installFakeWebSocket();
   configureTokenStorage(createFakePlatform().secureStore);
   startApp();
 });

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { sendFrame, startChatSocket } from '../../services/chat-socket';
-import { getLatestSocket, getSockets, installFakeWebSocket } from '../support/fake-web-socket';
+import { getLatestSocket, getSockets } from '../support/fake-web-socket';
 
 const SOCKET_URL = 'ws://api.test/ws';
 const onFrame = jest.fn();
@@ -21,17 +21,13 @@ const returnToForeground = () => {
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(1);
-  installFakeWebSocket();
-  onFrame.mockClear();
   stopChatSocket = startChatSocket({ url: SOCKET_URL, token: 'test-token', onFrame });
 });
 
 afterEach(() => {
   stopChatSocket();
   Math.random.mockRestore();
-  jest.useRealTimers();
 });
 
 describe('the handshake', () => {

@@ -9,8 +9,9 @@ import {
 import { queryClient } from '../../services/query-client';
 import { serializeCache } from '../../utils/cache-serializer';
 import { CONNECTION_ID, createMessage, createMessages } from '../support/chat-factories';
-import { mockApi } from '../support/mock-api';
-import { deferResponse, MESSAGES_URL, mockMessages } from '../support/render-chat';
+import { createPage } from '../support/factories';
+import { deferResponse, mockApi } from '../support/mock-api';
+import { MESSAGES_URL, mockMessages } from '../support/render-chat';
 
 const cacheHistory = (history) =>
   queryClient.setQueryData(getMessagesQueryKey(CONNECTION_ID), history);
@@ -57,7 +58,7 @@ describe('loadHistory', () => {
     const history = loadHistory(CONNECTION_ID);
 
     applyNewMessage(createMessage(2));
-    sendResponse({ items: [createMessage(1)], nextCursor: null });
+    sendResponse(createPage([createMessage(1)]));
 
     expect(await history).toEqual(createMessages(1, 2));
   });

@@ -8,14 +8,12 @@ import {
   enqueueBody,
   flushPromises,
   getOutbox,
-  getSendFrames,
-  getSentBodies,
   refuseLastMessage,
   restartApp,
   startApp,
   stopApp,
 } from '../support/chat-session';
-import { getLatestSocket, installFakeWebSocket } from '../support/fake-web-socket';
+import { getLatestSocket, getSendFrames, getSentBodies } from '../support/fake-web-socket';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -32,8 +30,6 @@ const acknowledgeLastMessage = () => {
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
-  installFakeWebSocket();
   startApp();
 });
 

@@ -1,3 +1,5 @@
+import { createTimestamp } from './clock';
+
 export const MY_USER_ID = 'my-user-id';
 export const OTHER_USER_ID = 'other-user-id';
 export const CONNECTION_ID = 'connection-id';
@@ -58,7 +60,7 @@ export const createRequest = (overrides) =>
   createConnection({
     state: 'requested',
     respondedAt: null,
-    expiresAt: new Date(Date.now() + 13 * 24 * 60 * 60 * 1000).toISOString(),
+    expiresAt: createTimestamp({ days: 13 }),
     ...overrides,
   });
 

@@ -1,5 +1,5 @@
 import { CONNECTION_ID, MY_USER_ID } from './chat-factories';
-import { getLatestSocket } from './fake-web-socket';
+import { getLatestSocket, getSendFrames } from './fake-web-socket';
 import { startChatSession } from '../../services/chat-session';
 import { useAuthStore } from '../../stores/auth-store';
 import { enqueueMessage, useOutboxStore } from '../../stores/outbox-store';
@@ -36,8 +36,6 @@ export const enqueueBody = (body, connectionId = CONNECTION_ID) =>
   enqueueMessage({ connectionId, senderId: MY_USER_ID, body });
 
 export const getOutbox = () => useOutboxStore.getState().messages;
-export const getSendFrames = () => getLatestSocket().getSentFrames('message.send');
-export const getSentBodies = () => getSendFrames().map((frame) => frame.body);
 
 export const refuseLastMessage = (error, retryAt) =>
   emitFrame({ type: 'error', error, retryAt, clientId: getSendFrames().at(-1).clientId });

@@ -26,3 +26,5 @@ export const createMe = (overrides) => ({
   profile: createProfile(),
   ...overrides,
 });
+
+export const createPage = (items, nextCursor = null) => ({ items, nextCursor });

@@ -40,3 +40,7 @@ export const installFakeWebSocket = () => {
 export const getSockets = () => global.WebSocket.mock.results.map(({ value }) => value);
 
 export const getLatestSocket = () => getSockets().at(-1);
+
+export const getSendFrames = () => getLatestSocket().getSentFrames('message.send');
+
+export const getSentBodies = () => getSendFrames().map((frame) => frame.body);

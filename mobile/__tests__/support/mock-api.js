@@ -16,3 +16,13 @@ export const getRequestBodies = (method, url) =>
   mockApi.history[method]
     .filter((request) => request.url === url)
     .map((request) => JSON.parse(request.data ?? null));
+
+/** Delays the response of `handler` and returns the function that sends it. */
+export const deferResponse = (handler) => {
+  let resolveResponse;
+  const response = new Promise((resolve) => {
+    resolveResponse = resolve;
+  });
+  handler.reply(() => response);
+  return (body) => resolveResponse([200, body]);
+};

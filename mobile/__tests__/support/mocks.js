@@ -21,6 +21,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
-
-// A socket that never opens; the chat's own tests replace it.
-global.WebSocket = jest.fn(() => ({ addEventListener() {}, close() {}, send() {} }));

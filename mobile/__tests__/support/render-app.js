@@ -1,6 +1,7 @@
-import { renderAsync, userEvent, waitFor } from '@testing-library/react-native';
+import { renderAsync, waitFor } from '@testing-library/react-native';
 
 import { createFakePlatform } from './fake-platform';
+import { setUpUser } from './interactions';
 import App from '../../App';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { startSession } from '../../services/session-service';
@@ -15,5 +16,5 @@ export const renderApp = async ({ me, platform = createFakePlatform() } = {}) =>
 
   await renderAsync(<App platform={platform} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  return { user: userEvent.setup(), platform };
+  return { user: setUpUser(), platform };
 };

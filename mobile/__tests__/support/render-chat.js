@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { CONNECTION_ID, createConnection } from './chat-factories';
-import { getLatestSocket, installFakeWebSocket } from './fake-web-socket';
+import { advanceTime } from './clock';
+import { getLatestSocket } from './fake-web-socket';
 import { mockApi } from './mock-api';
 import { renderScreen } from './render-screen';
 import { useChatSession } from '../../hooks/use-chat-session';
@@ -12,6 +13,7 @@ export const CONNECTION_URL = `/connections/${CONNECTION_ID}`;
 export const MESSAGES_URL = `${CONNECTION_URL}/messages`;
 
 const PAGE_SIZE = 50;
+const RENDER_DELAY_MS = 100;
 
 export const mockConnection = (connection) => mockApi.onGet(CONNECTION_URL).reply(200, connection);
 
@@ -26,20 +28,10 @@ export const mockMessages = (messages) =>
     return [200, { items, nextCursor }];
   });
 
-/** Delays the response of `handler` and returns the function that sends it. */
-export const deferResponse = (handler) => {
-  let resolveResponse;
-  const response = new Promise((resolve) => {
-    resolveResponse = resolve;
-  });
-  handler.reply(() => response);
-  return (body) => resolveResponse([200, body]);
-};
-
 // React Query notifies components in a later task, and FlashList lays out in the frame after it.
 const waitForRender = async () => {
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
-  await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+  await advanceTime(RENDER_DELAY_MS);
+  await advanceTime(RENDER_DELAY_MS);
 };
 
 export const waitForRequests = async () => {
@@ -64,7 +56,6 @@ export const renderWithChatSession = async (Screen, { isOnline = true, ...option
     return <Screen {...props} />;
   };
 
-  installFakeWebSocket();
   const result = await renderScreen(ScreenWithSession, { isOnline, ...options });
   if (isOnline) await completeHandshake();
   return result;
@@ -80,7 +71,5 @@ export const renderChat = ({
   mockMessages(messages);
   return renderWithChatSession(Screen, { params: { connectionId: CONNECTION_ID }, ...options });
 };
-
-export const getButton = (name) => screen.getByRole('button', { name });
 
 export const getComposer = () => screen.getByLabelText('Write a message');

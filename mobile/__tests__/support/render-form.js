@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
+import { getButton } from './interactions';
 import { renderScreen } from './render-screen';
 import Button from '../../components/ui/button';
 
@@ -19,7 +19,7 @@ export const renderForm = async (Field, { defaultValues, ...screenOptions }) => 
   const { user, platform } = await renderScreen(Form, screenOptions);
 
   const submitForm = async () => {
-    await user.press(screen.getByRole('button', { name: 'Submit' }));
+    await user.press(getButton('Submit'));
     return onSubmit.mock.lastCall?.[0];
   };
   return { user, platform, submitForm };

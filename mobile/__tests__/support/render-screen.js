@@ -1,15 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import { act, renderAsync, userEvent } from '@testing-library/react-native';
+import { act, renderAsync } from '@testing-library/react-native';
 
 import { createMe } from './factories';
 import { createFakePlatform } from './fake-platform';
+import { setUpUser } from './interactions';
 import { createTestNavigator } from './test-navigator';
 import AppProviders from '../../components/system/app-providers';
 import ToastHost from '../../components/ui/toast-host';
+import { QUERY_KEYS } from '../../constants/query-keys';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { queryClient } from '../../services/query-client';
-import { ME_QUERY_KEY } from '../../services/session-service';
 import { configureTokenStorage } from '../../services/token-storage';
 import { useAuthStore } from '../../stores/auth-store';
 import { usePreferencesStore } from '../../stores/preferences-store';
@@ -60,7 +61,7 @@ export const renderScreen = async (
   usePreferencesStore.setState({ language });
   if (me) {
     useAuthStore.setState({ status: 'signedIn', token: 'test-token', userId: me.id });
-    queryClient.setQueryData(ME_QUERY_KEY, me);
+    queryClient.setQueryData(QUERY_KEYS.me, me);
   }
 
   const subjectRoute = { name: 'Subject', params };
@@ -85,7 +86,7 @@ export const renderScreen = async (
       <ToastHost />
     </AppProviders>,
   );
-  return { user: userEvent.setup(), platform };
+  return { user: setUpUser(), platform };
 };
 
 export const getCurrentRoute = () => {

@@ -1,7 +1,8 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { advanceTime } from './clock';
 import { createMe } from './factories';
+import { pressButton } from './interactions';
 import { mockApi } from './mock-api';
 import { renderScreen } from './render-screen';
 import { createFileTrackingPlatform, createStatus } from './verification-factories';
@@ -12,16 +13,6 @@ export const ID_NUMBER = '482173051946';
 export const SELFIE_DURATION_MS = 12_000;
 
 export const mockStatus = (status) => mockApi.onGet('/verification/status').reply(200, status);
-
-export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-export const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
-
-export const changeAppState = (appState) =>
-  act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)),
-  );
 
 export const renderVerification = async (status = createStatus(), options = {}) => {
   const { platform, fileUris } = createFileTrackingPlatform();
@@ -75,7 +66,7 @@ export const completeCardStep = async () => {
   await pressButton('Yes, continue');
 };
 
-/** Goes from the introduction to the summary. Requires fake timers. */
+/** Goes from the introduction to the summary. */
 export const completeSteps = async () => {
   await giveConsent();
   await completeIdentityStep();

@@ -22,8 +22,6 @@ const CONVERSIONS = [
   ['2028-02-29', { year: 2020, month: 6, day: 21 }],
 ];
 
-afterEach(() => jest.useRealTimers());
-
 it.each(CONVERSIONS)('converts %s to the Ethiopian date %j', (date, parts) => {
   expect(getDateParts(date, 'ethiopian')).toEqual(parts);
 });
@@ -45,7 +43,7 @@ it.each([
 });
 
 it('starts a new day at midnight in Ethiopia', () => {
-  jest.useFakeTimers({ now: new Date('2027-01-07T21:00:00Z') });
+  jest.setSystemTime(new Date('2027-01-07T21:00:00Z'));
 
   expect(getToday()).toBe('2027-01-08');
 });
@@ -54,8 +52,6 @@ it.each([
   ['2009-01-08', 18],
   ['2009-01-09', 17],
 ])('gives a person born on %s the age %i on 2027-01-08', (birthDate, expected) => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T09:00:00Z') });
-
   expect(getAge(birthDate)).toBe(expected);
 });
 

@@ -1,12 +1,8 @@
 import { i18n } from '../../locales';
 import { createFormatters } from '../../utils/formatters';
+import { createIntervals } from '../support/profile-factories';
 
 const getFormatters = (language) => createFormatters({ t: i18n.getFixedT(language), language });
-
-const createIntervals = (days, start, end) => days.map((day) => ({ day, start, end }));
-
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T12:00:00+03:00') }));
-afterEach(() => jest.useRealTimers());
 
 describe('dates', () => {
   it.each([

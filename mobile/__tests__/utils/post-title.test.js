@@ -10,4 +10,10 @@ describe('formatPostTitle', () => {
   ])('names %j "%s"', (services, expected) => {
     expect(formatPostTitle({ services }, i18n.getFixedT('en'))).toBe(expected);
   });
+
+  it('abbreviates two services whose names are too long', () => {
+    const post = { services: ['cooking', 'childcare'] };
+
+    expect(formatPostTitle(post, i18n.getFixedT('om'))).toBe('Nyaata bilcheessuu +1');
+  });
 });

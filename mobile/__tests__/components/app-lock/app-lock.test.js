@@ -4,8 +4,10 @@ import AppLock from '../../../components/app-lock/app-lock';
 import Sheet from '../../../components/ui/sheet';
 import ReportScreen from '../../../screens/safety/report-screen';
 import { usePreferencesStore } from '../../../stores/preferences-store';
+import { advanceTime } from '../../support/clock';
 import { createFakePlatform } from '../../support/fake-platform';
-import { mockAppState, setAppState } from '../../support/mock-app-state';
+import { getButton } from '../../support/interactions';
+import { setAppState } from '../../support/mock-app-state';
 import { renderScreen } from '../../support/render-screen';
 
 const LOCK_TITLE = 'Wabi is locked';
@@ -26,7 +28,7 @@ const renderLock = async ({ results = [], isEnabled = true, children, ...options
     </AppLock>
   );
   const rendered = await renderScreen(LockedForm, { params: {}, platform, ...options });
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
   return rendered;
 };
 
@@ -37,9 +39,6 @@ const leaveAndReturn = async ({ durationMs = 0, appState = 'background' } = {}) 
   jest.setSystemTime(Date.now() + durationMs);
   await setAppState('active');
 };
-
-jest.useFakeTimers();
-beforeEach(mockAppState);
 
 describe('at launch', () => {
   it('hides the content until the user authenticates', async () => {
@@ -75,7 +74,7 @@ describe('while locked', () => {
   it('prompts again on Unlock', async () => {
     const { user } = await renderLock({ results: ['cancelled', 'success'] });
 
-    await user.press(screen.getByRole('button', { name: 'Unlock' }));
+    await user.press(getButton('Unlock'));
 
     await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).toBeNull());
   });
@@ -96,7 +95,7 @@ describe('while locked', () => {
   it('dials the police without authentication', async () => {
     const { user, platform } = await renderLock();
 
-    await user.press(screen.getByRole('button', { name: 'Police 991' }));
+    await user.press(getButton('Police 991'));
 
     expect(platform.system.dialNumber).toHaveBeenCalledWith('991');
   });

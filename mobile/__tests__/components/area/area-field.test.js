@@ -2,6 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import AreaField from '../../../components/area/area-field';
 import { createFakePlatform } from '../../support/fake-platform';
+import { getButton, pressButtons } from '../../support/interactions';
 import { renderForm } from '../../support/render-form';
 
 const NO_AREA = { areaName: null, lat: null, lng: null };
@@ -18,12 +19,7 @@ const renderField = async ({
   const platform = createFakePlatform();
   platform.location.getCurrentCoordinates.mockResolvedValue(location);
   platform.map.isAvailable = isMapAvailable;
-  const { user, submitForm } = await renderForm(AreaField, { defaultValues, platform });
-
-  const pressButtons = async (...names) => {
-    for (const name of names) await user.press(screen.getByRole('button', { name }));
-  };
-  return { user, pressButtons, submitForm };
+  return renderForm(AreaField, { defaultValues, platform });
 };
 
 const movePin = (coordinates) =>
@@ -31,7 +27,7 @@ const movePin = (coordinates) =>
 
 describe('the area list', () => {
   it('sets the name and the centre of the chosen area', async () => {
-    const { pressButtons, submitForm } = await renderField();
+    const { submitForm } = await renderField();
 
     await pressButtons('Area', 'Hawassa');
 
@@ -44,15 +40,15 @@ describe('the area list', () => {
       language: 'om',
     });
 
-    await user.press(screen.getByRole('button', { name: 'Naannoo' }));
-    await user.press(screen.getByRole('button', { name: 'Boolee' }));
+    await user.press(getButton('Naannoo'));
+    await user.press(getButton('Boolee'));
 
     expect(await submitForm()).toMatchObject({ areaName: 'Bole' });
   });
 
   it('keeps the coordinates when the current area is chosen again', async () => {
     const defaultValues = { areaName: 'Bole', ...NEAR_KIRKOS };
-    const { user, pressButtons, submitForm } = await renderField({ defaultValues });
+    const { user, submitForm } = await renderField({ defaultValues });
     await pressButtons('Area');
 
     await user.press(screen.getByRole('button', { name: 'Bole', selected: true }));
@@ -63,7 +59,7 @@ describe('the area list', () => {
 
 describe('Use my location', () => {
   it('suggests the nearest area', async () => {
-    const { pressButtons, submitForm } = await renderField();
+    const { submitForm } = await renderField();
 
     await pressButtons('Use my location', CONFIRM_LABEL);
 
@@ -71,7 +67,7 @@ describe('Use my location', () => {
   });
 
   it('sets no area until the suggestion is confirmed', async () => {
-    const { pressButtons, submitForm } = await renderField();
+    const { submitForm } = await renderField();
 
     await pressButtons('Use my location', 'Close');
     await submitForm();
@@ -83,7 +79,7 @@ describe('Use my location', () => {
     ['keeps the pin for a neighbouring', 'Bole', NEAR_KIRKOS],
     ['moves the pin to a distant', 'Gondar', { lat: 12.6, lng: 37.467 }],
   ])('%s area that replaces the suggestion', async (_, areaName, expectedCoordinates) => {
-    const { pressButtons, submitForm } = await renderField();
+    const { submitForm } = await renderField();
 
     await pressButtons('Use my location', 'Area name', areaName, CONFIRM_LABEL);
 
@@ -95,7 +91,7 @@ describe('Use my location', () => {
     [{ status: 'unavailable' }, 'We could not find where you are.'],
     [{ status: 'located', coordinates: NAIROBI }, 'You seem to be outside Ethiopia.'],
   ])('explains the result %j', async (location, reason) => {
-    const { pressButtons } = await renderField({ location });
+    await renderField({ location });
 
     await pressButtons('Use my location');
 
@@ -107,7 +103,7 @@ describe('Use my location', () => {
 
 describe('the map', () => {
   it('places the pin by hand when location is denied', async () => {
-    const { pressButtons, submitForm } = await renderField({ location: { status: 'denied' } });
+    const { submitForm } = await renderField({ location: { status: 'denied' } });
     await pressButtons('Use my location', 'Map');
 
     await movePin(NEAR_ADAMA);
@@ -117,20 +113,20 @@ describe('the map', () => {
   });
 
   it('cannot confirm a pin outside Ethiopia', async () => {
-    const { pressButtons } = await renderField();
+    await renderField();
     await pressButtons('Map');
 
     await movePin(NAIROBI);
 
-    expect(screen.getByRole('button', { name: CONFIRM_LABEL })).toBeDisabled();
+    expect(getButton(CONFIRM_LABEL)).toBeDisabled();
   });
 
   it('is never mounted when it is unavailable', async () => {
-    const { pressButtons } = await renderField({ isMapAvailable: false });
+    await renderField({ isMapAvailable: false });
 
     await pressButtons('Use my location');
 
-    expect(screen.getByRole('button', { name: CONFIRM_LABEL })).toBeEnabled();
+    expect(getButton(CONFIRM_LABEL)).toBeEnabled();
     expect(screen.queryByRole('button', { name: 'Map' })).not.toBeOnTheScreen();
     expect(screen.queryByTestId('map-view')).not.toBeOnTheScreen();
   });
@@ -138,7 +134,7 @@ describe('the map', () => {
 
 describe('a typed area name', () => {
   it('stays when the pin moves', async () => {
-    const { user, pressButtons, submitForm } = await renderField();
+    const { user, submitForm } = await renderField();
     await pressButtons('Map', 'Type another name');
     await user.paste(screen.getByLabelText('Area name'), 'Wonji');
 
@@ -149,7 +145,7 @@ describe('a typed area name', () => {
   });
 
   it('must not contain a phone number', async () => {
-    const { user, pressButtons } = await renderField();
+    const { user } = await renderField();
     await pressButtons('Map', 'Type another name');
     await user.paste(screen.getByLabelText('Area name'), 'Bole 0911234567');
 

@@ -10,8 +10,9 @@ import {
   OTHER_USER_ID,
 } from '../../support/chat-factories';
 import { createMe } from '../../support/factories';
+import { getButton } from '../../support/interactions';
 import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
-import { CONNECTION_URL, getButton, waitForRequests } from '../../support/render-chat';
+import { CONNECTION_URL, waitForRequests } from '../../support/render-chat';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
 
 const CHAT_ROUTE = { name: 'Chat', params: { connectionId: CONNECTION_ID } };
@@ -69,7 +70,17 @@ describe('without a connection', () => {
     expect(getCurrentRoute().name).toBe('Verification');
   });
 
-  it('explains a crossed request and reloads the profile, which then offers Accept', async () => {
+  it('explains a crossed request', async () => {
+    mockApi.onPost('/connections').reply(409, createRefusal('incoming_request_exists'));
+    const { user } = await renderButton();
+
+    await user.press(getButton('Connect'));
+    await waitForRequests();
+
+    expect(screen.getByText(/You can accept their request/)).toBeOnTheScreen();
+  });
+
+  it('reloads the profile after a crossed request, so that it offers Accept', async () => {
     mockApi.onPost('/connections').reply(409, createRefusal('incoming_request_exists'));
     queryClient.setQueryData(['users', OTHER_USER_ID], {});
     const { user } = await renderButton();
@@ -77,7 +88,6 @@ describe('without a connection', () => {
     await user.press(getButton('Connect'));
     await waitForRequests();
 
-    expect(screen.getByText(/You can accept their request/)).toBeOnTheScreen();
     expect(queryClient.getQueryState(['users', OTHER_USER_ID]).isInvalidated).toBe(true);
   });
 });

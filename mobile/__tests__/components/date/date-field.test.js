@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import DateField from '../../../components/date/date-field';
 import { addToDate, getToday } from '../../../utils/calendar';
+import { getButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render-screen';
 
 const renderDateField = async (initialValue, language = 'en') => {
@@ -24,7 +25,7 @@ const renderDateField = async (initialValue, language = 'en') => {
   const { user } = await renderScreen(Form, { language });
 
   const selectPart = async (partLabel, optionLabel) => {
-    await user.press(screen.getByRole('button', { name: partLabel }));
+    await user.press(getButton(partLabel));
     await user.press(screen.getByRole('radio', { name: optionLabel }));
   };
   return { user, onChange, selectPart };
@@ -67,7 +68,7 @@ it('keeps the date when the calendar is switched', async () => {
 
   await user.press(screen.getByRole('tab', { name: 'Ethiopian' }));
 
-  expect(screen.getByRole('button', { name: 'Month' })).toHaveAccessibilityValue({ text: 'Sene' });
+  expect(getButton('Month')).toHaveAccessibilityValue({ text: 'Sene' });
   expect(onChange).not.toHaveBeenCalled();
 });
 

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import TimeField from '../../../components/date/time-field';
 import TimePicker from '../../../platform/time-picker';
 import { createFakePlatform } from '../../support/fake-platform';
+import { getButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render-screen';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -25,9 +26,9 @@ const nativePicker = Platform.select({
     getValue: () => screen.UNSAFE_getByType(DateTimePicker).props.value,
     confirm: (user, date) => {
       fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
-      return user.press(screen.getByRole('button', { name: 'Set time' }));
+      return user.press(getButton('Set time'));
     },
-    dismiss: (user) => user.press(screen.getByRole('button', { name: 'Close' })),
+    dismiss: (user) => user.press(getButton('Close')),
   },
 });
 
@@ -40,7 +41,7 @@ const renderTimeField = () =>
 
 const openPicker = async () => {
   const { user } = await renderTimeField();
-  await user.press(screen.getByRole('button', { name: 'From' }));
+  await user.press(getButton('From'));
   return user;
 };
 

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import NotificationPrompt from '../../../components/notifications/notification-prompt';
 import { usePreferencesStore } from '../../../stores/preferences-store';
 import { createFakePlatform } from '../../support/fake-platform';
+import { getButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render-screen';
 
 const TITLE = 'Do not miss a reply';
@@ -29,7 +30,7 @@ it.each(['granted', 'denied'])('disappears once the permission is %s', async (st
   const { user, platform } = await renderPrompt();
   platform.push.requestPermission.mockResolvedValue({ status, canAskAgain: false });
 
-  await user.press(screen.getByRole('button', { name: 'Turn on' }));
+  await user.press(getButton('Turn on'));
 
   await waitFor(() => expect(screen.queryByText(TITLE)).toBeNull());
 });
@@ -37,7 +38,7 @@ it.each(['granted', 'denied'])('disappears once the permission is %s', async (st
 it('stores a dismissal', async () => {
   const { user } = await renderPrompt();
 
-  await user.press(screen.getByRole('button', { name: 'Not now' }));
+  await user.press(getButton('Not now'));
 
   expect(screen.queryByText(TITLE)).toBeNull();
   expect(usePreferencesStore.getState().isNotificationPromptDismissed).toBe(true);

@@ -3,6 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { SectionViewsContext } from '../../../components/forms/form-section';
 import AvailabilitySection from '../../../components/profile/editor/availability-section';
 import { WEEKDAYS } from '../../../utils/weekdays';
+import { getButton } from '../../support/interactions';
 import { createIntervals } from '../../support/profile-factories';
 import { renderForm } from '../../support/render-form';
 
@@ -28,7 +29,7 @@ describe('the availability grid', () => {
   ])('applies the preset %s', async (name, expected) => {
     const { user, submitForm } = await renderSection([]);
 
-    await user.press(screen.getByRole('button', { name }));
+    await user.press(getButton(name));
 
     expect(await submitForm()).toEqual({ availability: expected });
   });
@@ -85,7 +86,7 @@ describe('exact times', () => {
     const { user, submitForm } = await renderSection([EXACT_MONDAY]);
     await user.press(getTab('Exact times'));
 
-    await user.press(screen.getByRole('button', { name: 'Add other hours' }));
+    await user.press(getButton('Add other hours'));
     await user.press(screen.getAllByRole('checkbox', { name: 'Saturday' })[1]);
 
     expect(await submitForm()).toEqual({

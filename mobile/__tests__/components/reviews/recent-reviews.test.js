@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import RecentReviews from '../../../components/reviews/recent-reviews';
+import { createPage } from '../../support/factories';
+import { getButton } from '../../support/interactions';
 import { mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
-import { createPage, createReview } from '../../support/safety-factories';
+import { createReview } from '../../support/safety-factories';
 
 const COMMENTS = ['First', 'Second', 'Third'];
 
@@ -23,7 +25,7 @@ it('shows the two newest reviews', async () => {
 it('links to all reviews', async () => {
   const { user } = await renderReviews();
 
-  await user.press(screen.getByRole('button', { name: 'See all reviews (3)' }));
+  await user.press(getButton('See all reviews (3)'));
 
   expect(getCurrentRoute()).toEqual({ name: 'UserReviews', params: { userId: 'user-id' } });
 });

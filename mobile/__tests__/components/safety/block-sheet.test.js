@@ -2,13 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import BlockSheet from '../../../components/safety/block-sheet';
 import { queryClient } from '../../../services/query-client';
+import { getButton } from '../../support/interactions';
 import { getRequestBodies, mockApi } from '../../support/mock-api';
 import { renderScreen } from '../../support/render-screen';
 import { createBlock } from '../../support/safety-factories';
 
 const USER = { id: 'other-user-id', displayName: 'Hanna T.' };
 
-const getBlockButton = () => screen.getByRole('button', { name: 'Block' });
+const getBlockButton = () => getButton('Block');
 
 const renderSheet = async (options) => {
   const onBlocked = jest.fn();

@@ -1,12 +1,13 @@
 import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 
 import Button from '../../../components/ui/button';
+import { getButton } from '../../support/interactions';
 
 it('calls onPress when pressed', async () => {
   const onPress = jest.fn();
   await renderAsync(<Button label="Save" onPress={onPress} />);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await userEvent.press(getButton('Save'));
 
   expect(onPress).toHaveBeenCalledTimes(1);
 });

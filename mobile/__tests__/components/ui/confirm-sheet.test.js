@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import ConfirmSheet from '../../../components/ui/confirm-sheet';
+import { getButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render-screen';
 
 const renderConfirmSheet = (props) =>
@@ -18,7 +19,7 @@ it('calls onConfirm without the press event', async () => {
   const onConfirm = jest.fn();
   const { user } = await renderConfirmSheet({ onConfirm });
 
-  await user.press(screen.getByRole('button', { name: 'Block' }));
+  await user.press(getButton('Block'));
 
   expect(onConfirm).toHaveBeenCalledWith();
 });

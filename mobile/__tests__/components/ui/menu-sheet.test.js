@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import ConfirmSheet from '../../../components/ui/confirm-sheet';
 import MenuSheet from '../../../components/ui/menu-sheet';
+import { getButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render-screen';
 
 const ChatMenu = () => {
@@ -24,7 +25,7 @@ const ChatMenu = () => {
 it('is replaced by the sheet that an item opens', async () => {
   const { user } = await renderScreen(ChatMenu);
 
-  await user.press(screen.getByRole('button', { name: 'Block' }));
+  await user.press(getButton('Block'));
 
   expect(screen.getByRole('heading', { name: 'Block Hanna?' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Block' })).not.toBeOnTheScreen();

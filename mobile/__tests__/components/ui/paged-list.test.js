@@ -5,6 +5,7 @@ import PagedList from '../../../components/ui/paged-list';
 import Text from '../../../components/ui/text';
 import { usePagedQuery } from '../../../hooks/use-paged-query';
 import { useToastStore } from '../../../stores/toast-store';
+import { findButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render-screen';
 
 const NETWORK_ERROR = { code: 'network_error' };
@@ -53,7 +54,7 @@ it('retries a failed first page', async () => {
     .mockResolvedValue(createPage('Almaz'));
   const { user } = await renderList(fetchPage);
 
-  await user.press(await screen.findByRole('button', { name: 'Try again' }));
+  await user.press(await findButton('Try again'));
 
   expect(await screen.findByText('Almaz')).toBeOnTheScreen();
 });
@@ -72,7 +73,7 @@ it('retries a failed next page', async () => {
     .mockResolvedValue(createPage('Meron'));
   const { user } = await renderList(fetchPage);
 
-  await user.press(await screen.findByRole('button', { name: 'Try again' }));
+  await user.press(await findButton('Try again'));
 
   expect(await screen.findByText('Meron')).toBeOnTheScreen();
   expect(screen.getByText('Almaz')).toBeOnTheScreen();

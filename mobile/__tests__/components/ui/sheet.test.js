@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import Sheet, { SheetsHiddenContext } from '../../../components/ui/sheet';
+import { getButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render-screen';
 
 const FilterSheet = () => {
@@ -15,7 +16,7 @@ const queryTitle = () => screen.queryByText('Filters', { includeHiddenElements: 
 it('unmounts after Close is pressed', async () => {
   const { user } = await renderScreen(FilterSheet);
 
-  await user.press(screen.getByRole('button', { name: 'Close' }));
+  await user.press(getButton('Close'));
 
   await waitFor(() => expect(queryTitle()).not.toBeOnTheScreen());
 });

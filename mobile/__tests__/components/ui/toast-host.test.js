@@ -3,9 +3,6 @@ import { act, renderAsync, screen } from '@testing-library/react-native';
 import ToastHost from '../../../components/ui/toast-host';
 import { showErrorToast, showToast } from '../../../stores/toast-store';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('shows only the latest toast', async () => {
   await renderAsync(<ToastHost />);
   await act(async () => showToast('Saved'));

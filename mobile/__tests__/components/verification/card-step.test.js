@@ -1,7 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import CardStep from '../../../components/verification/attempt/card-step';
-import { changeAppState, pressButton, renderPhotoStep } from '../../support/render-verification';
+import { getButton, pressButton } from '../../support/interactions';
+import { setAppState } from '../../support/mock-app-state';
+import { renderPhotoStep } from '../../support/render-verification';
 
 const BLOCKED_PERMISSION = { status: 'denied', canAskAgain: false };
 
@@ -59,7 +61,7 @@ describe('capture', () => {
     await pressButton('Take the photo');
 
     expect(screen.getByText('The photo did not work')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Take the photo' })).toBeEnabled();
+    expect(getButton('Take the photo')).toBeEnabled();
   });
 });
 
@@ -84,7 +86,7 @@ describe('camera access', () => {
     await renderPhotoStep(CardStep, { permission: BLOCKED_PERMISSION });
     expect(screen.queryByTestId('camera-view')).toBeNull();
 
-    await changeAppState('active');
+    await setAppState('active');
 
     expect(screen.getByTestId('camera-view')).toBeOnTheScreen();
   });

@@ -2,19 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Vibration } from 'react-native';
 
 import SelfieStep from '../../../components/verification/attempt/selfie-step';
-import {
-  advanceTime,
-  changeAppState,
-  pressButton,
-  renderPhotoStep,
-  SELFIE_DURATION_MS,
-} from '../../support/render-verification';
+import { advanceTime } from '../../support/clock';
+import { pressButton } from '../../support/interactions';
+import { setAppState } from '../../support/mock-app-state';
+import { renderPhotoStep, SELFIE_DURATION_MS } from '../../support/render-verification';
 
 const FIRST_STILL_MS = 3000;
 const CLOSED_EYES_STILL_MS = 7000;
 const SHUTTER_DELAY_MS = 5000;
-
-jest.useFakeTimers();
 
 const startSelfie = async () => {
   const result = await renderPhotoStep(SelfieStep);
@@ -104,7 +99,7 @@ it('deletes the stills on a retake', async () => {
 });
 
 it.each([
-  ['the app moves to the background', () => changeAppState('background'), 'The selfie stopped'],
+  ['the app moves to the background', () => setAppState('background'), 'The selfie stopped'],
   ['Stop is pressed', () => pressButton('Stop'), 'The selfie stopped'],
   [
     'a capture fails',

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import VerificationBanner from '../../../components/verification/verification-banner';
 import { createMe } from '../../support/factories';
+import { pressButton } from '../../support/interactions';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
-import { mockStatus, pressButton } from '../../support/render-verification';
+import { mockStatus } from '../../support/render-verification';
 import {
   createIssuerCodeStatus,
   createPendingStatus,

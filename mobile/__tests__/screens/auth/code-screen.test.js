@@ -1,16 +1,16 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import CodeScreen from '../../../screens/auth/code-screen';
 import { useAuthStore } from '../../../stores/auth-store';
+import { advanceTime, createTimestamp } from '../../support/clock';
 import { createMe } from '../../support/factories';
+import { getButton } from '../../support/interactions';
 import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
 
 const PHONE = '+251911234567';
 
-const getTimestampIn = (seconds) => new Date(Date.now() + seconds * 1000).toISOString();
-
-const renderCodeScreen = (resendAt = getTimestampIn(60)) =>
+const renderCodeScreen = (resendAt = createTimestamp({ seconds: 60 })) =>
   renderScreen(CodeScreen, { me: null, params: { phone: PHONE, resendAt } });
 
 const enterCode = async (code) => {
@@ -18,8 +18,6 @@ const enterCode = async (code) => {
   await user.paste(screen.getByLabelText('6-digit code'), code);
   return user;
 };
-
-jest.useFakeTimers();
 
 it('names the number that the code was sent to', async () => {
   await renderCodeScreen();
@@ -30,7 +28,7 @@ it('names the number that the code was sent to', async () => {
 it('disables Continue for an incomplete code', async () => {
   await enterCode('481');
 
-  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  expect(getButton('Continue')).toBeDisabled();
 });
 
 it.each([
@@ -69,7 +67,7 @@ it('submits the same code again after a timeout', async () => {
   const user = await enterCode('481516');
   await screen.findByText(/The internet is too slow/);
 
-  await user.press(screen.getByRole('button', { name: 'Continue' }));
+  await user.press(getButton('Continue'));
 
   expect(getRequestBodies('post', '/auth/verify')[1]).toEqual({ phone: PHONE, code: '481516' });
 });
@@ -86,31 +84,31 @@ it('asks an idle account for its ID number', async () => {
 it('goes back to change the number', async () => {
   const { user } = await renderCodeScreen();
 
-  await user.press(screen.getByRole('button', { name: 'Change' }));
+  await user.press(getButton('Change'));
 
   expect(getCurrentRoute().name).toBe('Previous');
 });
 
 describe('resending', () => {
   it('counts down to resendAt', async () => {
-    await renderCodeScreen(getTimestampIn(45));
+    await renderCodeScreen(createTimestamp({ seconds: 45 }));
 
-    await act(() => jest.advanceTimersByTimeAsync(3000));
+    await advanceTime(3000);
 
     expect(screen.getByText('Send a new code in 0:42')).toBeOnTheScreen();
   });
 
   it("waits one minute at most when the phone's clock is behind", async () => {
-    await renderCodeScreen(getTimestampIn(6 * 60 * 60));
+    await renderCodeScreen(createTimestamp({ hours: 6 }));
 
     expect(screen.getByText('Send a new code in 1:00')).toBeOnTheScreen();
   });
 
   it('restarts the countdown after a new code is sent', async () => {
-    mockApi.onPost('/auth/request-code').reply(200, { resendAt: getTimestampIn(60) });
-    const { user } = await renderCodeScreen(getTimestampIn(0));
+    mockApi.onPost('/auth/request-code').reply(200, { resendAt: createTimestamp({ seconds: 60 }) });
+    const { user } = await renderCodeScreen(createTimestamp({ seconds: 0 }));
 
-    await user.press(screen.getByRole('button', { name: 'Send a new code' }));
+    await user.press(getButton('Send a new code'));
 
     expect(await screen.findByText(/Send a new code in/)).toBeOnTheScreen();
   });

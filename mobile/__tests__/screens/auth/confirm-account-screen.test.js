@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import ConfirmAccountScreen from '../../../screens/auth/confirm-account-screen';
+import { getButton } from '../../support/interactions';
 import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
 import { renderScreen } from '../../support/render-screen';
 
@@ -12,7 +13,7 @@ const renderConfirmAccount = () =>
 const submitIdNumber = async (text) => {
   const { user } = await renderConfirmAccount();
   await user.paste(screen.getByLabelText('Fayda ID number (FIN)'), text);
-  await user.press(screen.getByRole('button', { name: 'Continue' }));
+  await user.press(getButton('Continue'));
 };
 
 it('sends the digits of a pasted ID number with the code', async () => {
@@ -40,9 +41,9 @@ it('explains a wrong ID number', async () => {
 
 it('detaches the number only after a confirmation', async () => {
   const { user } = await renderConfirmAccount();
-  await user.press(screen.getByRole('button', { name: 'This is not my account' }));
+  await user.press(getButton('This is not my account'));
 
-  await user.press(screen.getByRole('button', { name: 'Start a new account' }));
+  await user.press(getButton('Start a new account'));
 
   expect(getRequestBodies('post', '/auth/verify')).toEqual([
     { ...CREDENTIALS, detachAccount: true },

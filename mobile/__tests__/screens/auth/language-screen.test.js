@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
 
 import LanguageScreen from '../../../screens/auth/language-screen';
+import { getButton } from '../../support/interactions';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
 
 it.each([
@@ -12,7 +12,7 @@ it.each([
 ])('stores the choice of %s', async (name, expectedLanguage) => {
   const { user } = await renderScreen(LanguageScreen, { me: null, language: null });
 
-  await user.press(screen.getByRole('button', { name }));
+  await user.press(getButton(name));
 
   const { state } = JSON.parse(await AsyncStorage.getItem('preferences'));
   expect(state.language).toBe(expectedLanguage);
@@ -21,7 +21,7 @@ it.each([
 it('returns to the screen that opened it', async () => {
   const { user } = await renderScreen(LanguageScreen, { me: null });
 
-  await user.press(screen.getByRole('button', { name: 'አማርኛ' }));
+  await user.press(getButton('አማርኛ'));
 
   expect(getCurrentRoute().name).toBe('Previous');
 });

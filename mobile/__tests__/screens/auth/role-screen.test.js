@@ -1,19 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import RoleScreen from '../../../screens/auth/role-screen';
+import { getButton } from '../../support/interactions';
 import { getRequestBodies, mockApi } from '../../support/mock-api';
 import { renderScreen } from '../../support/render-screen';
 
 const submitRole = async (title) => {
   const { user } = await renderScreen(RoleScreen, { me: null });
   await user.press(screen.getByRole('radio', { name: title }));
-  await user.press(screen.getByRole('button', { name: /Continue as/ }));
+  await user.press(getButton(/Continue as/));
 };
 
 it('disables Continue until a role is chosen', async () => {
   await renderScreen(RoleScreen, { me: null });
 
-  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  expect(getButton('Continue')).toBeDisabled();
 });
 
 it.each([

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import SignInScreen from '../../../screens/auth/sign-in-screen';
+import { findButton, getButton } from '../../support/interactions';
 import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
 
@@ -9,7 +10,7 @@ const RESEND_AT = '2027-01-08T09:01:00Z';
 const submitPhone = async (text) => {
   const { user } = await renderScreen(SignInScreen, { me: null });
   await user.paste(screen.getByLabelText('Phone number'), text);
-  await user.press(screen.getByRole('button', { name: 'Send me a code' }));
+  await user.press(getButton('Send me a code'));
   return user;
 };
 
@@ -64,7 +65,7 @@ it('lets a rate-limited user enter the code that was already sent', async () => 
   mockApi.onPost('/auth/request-code').reply(429, refusal);
   const user = await submitPhone('0911234567');
 
-  await user.press(await screen.findByRole('button', { name: 'I already have a code' }));
+  await user.press(await findButton('I already have a code'));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Code', params: { phone: '+251911234567' } });
 });
@@ -75,7 +76,7 @@ it.each([
 ])('the button "%s" opens %s', async (name, expectedRouteName) => {
   const { user } = await renderScreen(SignInScreen, { me: null });
 
-  await user.press(screen.getByRole('button', { name }));
+  await user.press(getButton(name));
 
   expect(getCurrentRoute().name).toBe(expectedRouteName);
 });

@@ -12,12 +12,11 @@ import {
   MY_USER_ID,
 } from '../../support/chat-factories';
 import { getLatestSocket } from '../../support/fake-web-socket';
-import { mockApi } from '../../support/mock-api';
+import { getButton } from '../../support/interactions';
+import { deferResponse, mockApi } from '../../support/mock-api';
 import {
   completeHandshake,
-  deferResponse,
   emitFrame,
-  getButton,
   MESSAGES_URL,
   mockMessages,
   renderChat,
@@ -44,8 +43,6 @@ const emitUnreadMessage = (sequenceNumber) =>
   emitFrame({ type: 'message.new', message: createMessage(sequenceNumber, { readAt: null }) });
 
 const setForeground = (isInForeground) => act(async () => focusManager.setFocused(isInForeground));
-
-beforeEach(() => focusManager.setFocused(true));
 
 describe('the history', () => {
   it('separates days at midnight in Ethiopia', async () => {

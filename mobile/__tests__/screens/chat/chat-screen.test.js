@@ -9,11 +9,11 @@ import {
   OTHER_USER_ID,
 } from '../../support/chat-factories';
 import { createMe } from '../../support/factories';
+import { getButton } from '../../support/interactions';
 import { mockApi } from '../../support/mock-api';
 import {
   CONNECTION_URL,
   emitFrame,
-  getButton,
   getComposer,
   renderChat,
   waitForRequests,
@@ -70,7 +70,7 @@ describe('the safety tip', () => {
 });
 
 describe('the menu', () => {
-  it('ends the connection and keeps the history readable', async () => {
+  it('ends the connection', async () => {
     mockApi.onPost(`${CONNECTION_URL}/end`).reply(200, createConnection({ state: 'ended' }));
     const { user } = await renderChat({ messages: [createMessage(1)] });
 
@@ -80,6 +80,17 @@ describe('the menu', () => {
     await waitForRequests();
 
     expect(screen.getByText(/This connection has ended/)).toBeOnTheScreen();
+  });
+
+  it('keeps the history readable after the end', async () => {
+    mockApi.onPost(`${CONNECTION_URL}/end`).reply(200, createConnection({ state: 'ended' }));
+    const { user } = await renderChat({ messages: [createMessage(1)] });
+
+    await user.press(getButton(MENU_LABEL));
+    await user.press(getButton('End connection'));
+    await user.press(getButton('Yes, end it'));
+    await waitForRequests();
+
     expect(screen.getByText('Message 1')).toBeOnTheScreen();
   });
 

@@ -2,11 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { createConnection, createMessage, MY_USER_ID } from '../../support/chat-factories';
-import { getLatestSocket } from '../../support/fake-web-socket';
-import { emitFrame, getButton, getComposer, renderChat } from '../../support/render-chat';
-
-const getSendFrames = () => getLatestSocket().getSentFrames('message.send');
-const getSentBodies = () => getSendFrames().map((frame) => frame.body);
+import { getSendFrames, getSentBodies } from '../../support/fake-web-socket';
+import { getButton } from '../../support/interactions';
+import { emitFrame, getComposer, renderChat } from '../../support/render-chat';
 
 const sendText = async (user, text) => {
   await user.paste(getComposer(), text);
@@ -14,12 +12,19 @@ const sendText = async (user, text) => {
 };
 
 describe('the composer', () => {
-  it('sends the trimmed text and clears the input', async () => {
+  it('sends the trimmed text', async () => {
     const { user } = await renderChat();
 
     await sendText(user, '  ሰላም\n');
 
     expect(getSentBodies()).toEqual(['ሰላም']);
+  });
+
+  it('is empty after sending', async () => {
+    const { user } = await renderChat();
+
+    await sendText(user, '  ሰላም\n');
+
     expect(getComposer()).toHaveDisplayValue('');
   });
 

@@ -17,13 +17,12 @@ import {
   FORMATTED_OTHER_PHONE,
   OTHER_PHONE,
 } from '../../support/chat-factories';
-import { mockApi } from '../../support/mock-api';
+import { getButton } from '../../support/interactions';
+import { deferResponse, mockApi } from '../../support/mock-api';
 import {
   completeHandshake,
   CONNECTION_URL,
-  deferResponse,
   emitFrame,
-  getButton,
   mockConnection,
   renderChat,
   waitForRequests,
@@ -50,7 +49,6 @@ const sharePhone = async (user) => {
 };
 
 beforeEach(() => {
-  playSuccessHaptic.mockClear();
   mockKeyboard({ isVisible: false });
 });
 
@@ -120,12 +118,19 @@ describe('sharing', () => {
 });
 
 describe('the revealed number', () => {
-  it('appears live with one haptic', async () => {
+  it('appears live', async () => {
     await renderChat({ connection: createConnection({ hasSharedPhone: true }) });
 
     await emitFrame(REVEAL_FRAME);
 
     expect(queryNumber()).toBeOnTheScreen();
+  });
+
+  it('plays one haptic when it appears live', async () => {
+    await renderChat({ connection: createConnection({ hasSharedPhone: true }) });
+
+    await emitFrame(REVEAL_FRAME);
+
     expect(playSuccessHaptic).toHaveBeenCalledTimes(1);
   });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import ConnectionsScreen from '../../../screens/connections/connections-screen';
 import {
@@ -8,20 +8,19 @@ import {
   createRequest,
   OTHER_USER_ID,
 } from '../../support/chat-factories';
+import { createPage } from '../../support/factories';
+import { getButton } from '../../support/interactions';
 import { createRefusal, mockApi } from '../../support/mock-api';
 import {
   CONNECTION_URL,
   emitFrame,
-  getButton,
   renderWithChatSession,
   waitForRequests,
 } from '../../support/render-chat';
 import { getCurrentRoute, setOnline } from '../../support/render-screen';
 
 const mockLists = (lists) =>
-  mockApi
-    .onGet('/connections')
-    .reply(({ params }) => [200, { items: lists[params.view] ?? [], nextCursor: null }]);
+  mockApi.onGet('/connections').reply(({ params }) => [200, createPage(lists[params.view] ?? [])]);
 
 const renderView = (view, lists = {}) => {
   mockLists(lists);
@@ -85,7 +84,7 @@ describe('Incoming', () => {
     await emitFrame({ type: 'connection.updated', connection: createRequest() });
     await waitForRequests();
 
-    expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+    expect(getButton('Accept')).toBeOnTheScreen();
   });
 
   it('counts a request that arrives live', async () => {
@@ -110,7 +109,7 @@ describe('Incoming', () => {
     expect(getCurrentRoute()).toEqual({ name: 'Chat', params: { connectionId: CONNECTION_ID } });
   });
 
-  it('explains and removes a request that expired before Accept', async () => {
+  it('explains that a request expired before Accept', async () => {
     mockApi.onPost(`${CONNECTION_URL}/accept`).reply(409, createRefusal('request_not_pending'));
     const { user } = await renderIncoming();
     mockLists({});
@@ -119,6 +118,16 @@ describe('Incoming', () => {
     await waitForRequests();
 
     expect(screen.getByText('This request is no longer open.')).toBeOnTheScreen();
+  });
+
+  it('removes a request that expired before Accept', async () => {
+    mockApi.onPost(`${CONNECTION_URL}/accept`).reply(409, createRefusal('request_not_pending'));
+    const { user } = await renderIncoming();
+    mockLists({});
+
+    await user.press(getButton('Accept'));
+    await waitForRequests();
+
     expect(screen.queryByText('Hanna T.')).not.toBeOnTheScreen();
   });
 
@@ -152,10 +161,9 @@ it.each([
 });
 
 it('shows the days left on the Sent tab', async () => {
-  await renderView('active', { sent: [createRequest({ isRequester: true })] });
+  const { user } = await renderView('active', { sent: [createRequest({ isRequester: true })] });
 
-  // user.press would wait outside act() while the new FlashList finishes its first layout.
-  fireEvent.press(screen.getByRole('tab', { name: 'Sent' }));
+  await user.press(screen.getByRole('tab', { name: 'Sent' }));
   await waitForRequests();
 
   expect(screen.getByText('13 days left for an answer')).toBeOnTheScreen();

@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import FamilyHomeScreen from '../../../screens/home/family-home-screen';
+import { createPage } from '../../support/factories';
+import { findButton } from '../../support/interactions';
 import { createRefusal, mockApi } from '../../support/mock-api';
 import { createHelperMatch, createOwnPost } from '../../support/post-factories';
 import { createFamilyMe } from '../../support/profile-factories';
 import { getCurrentRoute, renderScreen, setOnline } from '../../support/render-screen';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 const renderHome = ({
   posts = [createOwnPost()],
   matches = [createHelperMatch()],
   ...options
 } = {}) => {
-  mockApi.onGet('/me/posts').reply(200, { items: posts, nextCursor: null });
-  mockApi.onGet('/matches').reply(200, { items: matches, nextCursor: null });
+  mockApi.onGet('/me/posts').reply(200, createPage(posts));
+  mockApi.onGet('/matches').reply(200, createPage(matches));
   return renderScreen(FamilyHomeScreen, { me: createFamilyMe(), ...options });
 };
 

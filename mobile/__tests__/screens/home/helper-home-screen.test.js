@@ -1,17 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '../../../navigation/navigation-ref';
 import HelperHomeScreen from '../../../screens/home/helper-home-screen';
+import { advanceTime } from '../../support/clock';
+import { createMe, createPage } from '../../support/factories';
+import { findButton } from '../../support/interactions';
 import { mockApi } from '../../support/mock-api';
 import { createPostMatch } from '../../support/post-factories';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
 
-const findButton = (name) => screen.findByRole('button', { name });
-
 const getLastFilters = () => mockApi.history.get.at(-1).params;
 
-const renderHome = (matches = [createPostMatch()]) => {
-  mockApi.onGet('/posts').reply(200, { items: matches, nextCursor: null });
-  return renderScreen(HelperHomeScreen);
+const renderHome = (matches = [createPostMatch()], options = {}) => {
+  mockApi.onGet('/posts').reply(200, createPage(matches));
+  return renderScreen(HelperHomeScreen, options);
 };
 
 describe('HelperHomeScreen', () => {
@@ -29,12 +31,34 @@ describe('HelperHomeScreen', () => {
     expect(await screen.findByText('Below your wage')).toBeOnTheScreen();
   });
 
+  it.each([
+    [{ verification: 'none' }, 'Verify your ID to connect'],
+    [{ isUnderReview: true }, 'Your profile is hidden for now'],
+  ])('shows the notice of an account with %j', async (account, expectedTitle) => {
+    await renderHome([], { me: createMe(account) });
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
   it('opens a job', async () => {
     const { user } = await renderHome();
 
     await user.press(await findButton(/Hanna Tesfaye/));
 
     expect(getCurrentRoute()).toMatchObject({ name: 'PostDetail', params: { postId: 'post-id' } });
+  });
+
+  it.each([
+    ['keeps a fresh list', 10_000, 1],
+    ['refreshes a stale list', 60_000, 2],
+  ])('%s when the user returns to it', async (_, durationMs, expectedRequestCount) => {
+    const { user } = await renderHome();
+    await user.press(await findButton(/Hanna Tesfaye/));
+    await advanceTime(durationMs);
+
+    await act(async () => navigationRef.goBack());
+
+    expect(mockApi.history.get).toHaveLength(expectedRequestCount);
   });
 
   it('filters by service', async () => {

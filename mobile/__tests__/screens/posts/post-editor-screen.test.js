@@ -2,12 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import PostEditorScreen from '../../../screens/posts/post-editor-screen';
 import { getToday } from '../../../utils/calendar';
+import { getButton, pressButtons } from '../../support/interactions';
 import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
 import { createOwnPost } from '../../support/post-factories';
 import { createFamilyMe, createIntervals } from '../../support/profile-factories';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
 
-const getSaveButton = () => screen.getByRole('button', { name: 'Save and see matches' });
+const getSaveButton = () => getButton('Save and see matches');
 
 const renderNewPost = (options) =>
   renderScreen(PostEditorScreen, { me: createFamilyMe(), ...options });
@@ -99,7 +100,7 @@ describe('PostEditorScreen for a saved post', () => {
 
   it('refuses a newly chosen start date in the past', async () => {
     const user = await renderSavedPost();
-    await user.press(screen.getByRole('button', { name: 'Year' }));
+    await user.press(getButton('Year'));
     await user.press(screen.getByRole('radio', { name: '2021' }));
 
     await user.press(getSaveButton());
@@ -114,6 +115,21 @@ describe('PostEditorScreen for a saved post', () => {
     await user.press(getSaveButton());
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/phone number/);
+  });
+
+  it.each([
+    ['Close post', 'Post closed'],
+    ['Delete post', 'Post deleted'],
+  ])('discards unsaved changes after "%s"', async (actionLabel, toast) => {
+    mockApi.onPost().reply(200).onDelete().reply(204);
+    const user = await renderSavedPost();
+    await user.paste(screen.getByLabelText('Notes'), 'Meals are included.');
+    await pressButtons(/^Options for/, actionLabel);
+
+    await user.press(screen.getAllByRole('button', { name: actionLabel }).at(-1));
+
+    await screen.findByText(toast);
+    expect(getCurrentRoute().name).toBe('Previous');
   });
 
   it('says that a deleted post is no longer available', async () => {

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import ProfileDetailScreen from '../../../screens/profile/profile-detail-screen';
-import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
+import { createPage } from '../../support/factories';
+import { findButton, getButton } from '../../support/interactions';
+import { createRefusal, deferResponse, getRequestBodies, mockApi } from '../../support/mock-api';
 import {
   createFamilyMe,
   createHelperMe,
@@ -19,8 +21,6 @@ const POST = {
   budgetMin: 4000,
   budgetMax: 6000,
 };
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 const renderDetail = (options) =>
   renderScreen(ProfileDetailScreen, {
@@ -53,7 +53,7 @@ describe("a helper's profile", () => {
   });
 
   it('shows the rating and the number of reviews', async () => {
-    mockApi.onGet('/users/helper-id/reviews').reply(200, { items: [], nextCursor: null });
+    mockApi.onGet('/users/helper-id/reviews').reply(200, createPage([]));
 
     await renderProfile(createPublicHelper({ ratingAvg: 4.86, ratingCount: 12 }));
 
@@ -155,7 +155,7 @@ describe('the actions of a profile', () => {
 
 describe('the states of a profile', () => {
   it('show a skeleton while loading', async () => {
-    mockApi.onGet('/users/helper-id').reply(() => new Promise(() => {}));
+    deferResponse(mockApi.onGet('/users/helper-id'));
 
     await renderDetail();
 
@@ -167,7 +167,7 @@ describe('the states of a profile', () => {
     mockApi.onGet('/users/helper-id').reply(200, createPublicHelper());
     const { user } = await renderDetail();
 
-    await user.press(await screen.findByRole('button', { name: 'Try again' }));
+    await user.press(await findButton('Try again'));
 
     expect(await screen.findByText('Almaz Kebede')).toBeOnTheScreen();
   });

@@ -5,11 +5,10 @@ import ProfileEditScreen from '../../../screens/profile/profile-edit-screen';
 import { queryClient } from '../../../services/query-client';
 import { useAuthStore } from '../../../stores/auth-store';
 import { createMe } from '../../support/factories';
-import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
+import { getButton } from '../../support/interactions';
+import { createRefusal, deferResponse, getRequestBodies, mockApi } from '../../support/mock-api';
 import { createFamilyMe, createHelperMe, createIntervals } from '../../support/profile-factories';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 const renderOnboarding = (role) =>
   renderScreen(ProfileEditScreen, { me: createMe({ role, profile: null }), canGoBack: false });
@@ -142,7 +141,7 @@ describe('ProfileEditScreen with a saved profile', () => {
   });
 
   it('is busy while the request is in flight', async () => {
-    mockApi.onPut('/me/profile').reply(() => new Promise(() => {}));
+    deferResponse(mockApi.onPut('/me/profile'));
     const { user } = await renderEditor();
 
     await user.press(getButton('Save'));
@@ -151,14 +150,13 @@ describe('ProfileEditScreen with a saved profile', () => {
   });
 
   it('does not navigate when a save finishes after the user has left', async () => {
-    let sendResponse;
-    mockApi.onPut('/me/profile').reply(() => new Promise((resolve) => (sendResponse = resolve)));
+    const sendResponse = deferResponse(mockApi.onPut('/me/profile'));
     const { user } = await renderEditor();
     await user.press(getButton('Save'));
     await user.press(getButton('Close'));
     await act(async () => navigationRef.navigate('Settings'));
 
-    await act(async () => sendResponse([200, createFamilyMe()]));
+    await act(async () => sendResponse(createFamilyMe()));
     await waitFor(() => expect(queryClient.isMutating()).toBe(0));
 
     expect(getCurrentRoute().name).toBe('Settings');

@@ -1,24 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { ME_QUERY_KEY } from '../../../hooks/use-me';
+import { QUERY_KEYS } from '../../../constants/query-keys';
 import ProfileEditScreen from '../../../screens/profile/profile-edit-screen';
 import { queryClient } from '../../../services/query-client';
 import { createMe } from '../../support/factories';
+import { getButton, pressButtons } from '../../support/interactions';
 import { mockApi } from '../../support/mock-api';
 import { createFamilyMe } from '../../support/profile-factories';
 import { renderScreen } from '../../support/render-screen';
 
 const ME_WITH_PHOTO = createFamilyMe({ photoUrl: '/users/my-user-id/photo?v=1' });
 
-const getCachedMe = () => queryClient.getQueryData(ME_QUERY_KEY);
+const getCachedMe = () => queryClient.getQueryData(QUERY_KEYS.me);
 
 const renderEditor = async (me = createFamilyMe()) => {
   mockApi.onPut('/me/profile').reply(200, createFamilyMe());
-  const { user, platform } = await renderScreen(ProfileEditScreen, { me });
-  const pressButtons = async (...names) => {
-    for (const name of names) await user.press(await screen.findByRole('button', { name }));
-  };
-  return { user, platform, pressButtons };
+  return renderScreen(ProfileEditScreen, { me });
 };
 
 describe('picking a profile photo', () => {
@@ -26,7 +23,7 @@ describe('picking a profile photo', () => {
     ['Take a photo', 'camera'],
     ['Choose from my photos', 'library'],
   ])('"%s" opens the %s', async (label, source) => {
-    const { platform, pressButtons } = await renderEditor();
+    const { platform } = await renderEditor();
 
     await pressButtons('Add a photo', label);
 
@@ -34,7 +31,7 @@ describe('picking a profile photo', () => {
   });
 
   it('crops the centre square and limits its width', async () => {
-    const { platform, pressButtons } = await renderEditor();
+    const { platform } = await renderEditor();
     const photo = { uri: 'file:///portrait.heic', width: 1200, height: 1600 };
     platform.photoPicker.pickPhoto.mockResolvedValue({ status: 'picked', photo });
 
@@ -48,17 +45,17 @@ describe('picking a profile photo', () => {
   });
 
   it('changes nothing when the picker is cancelled', async () => {
-    const { platform, pressButtons } = await renderEditor();
+    const { platform } = await renderEditor();
     platform.photoPicker.pickPhoto.mockResolvedValue({ status: 'cancelled' });
 
     await pressButtons('Add a photo', 'Take a photo');
 
-    expect(screen.getByRole('button', { name: 'Add a photo' })).toBeEnabled();
+    expect(getButton('Add a photo')).toBeEnabled();
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('links to the system settings when the camera is denied', async () => {
-    const { platform, pressButtons } = await renderEditor();
+    const { platform } = await renderEditor();
     platform.photoPicker.pickPhoto.mockResolvedValue({ status: 'denied' });
 
     await pressButtons('Add a photo', 'Take a photo', /The camera is not allowed/);
@@ -67,7 +64,7 @@ describe('picking a profile photo', () => {
   });
 
   it('reports a file that cannot be decoded', async () => {
-    const { platform, pressButtons } = await renderEditor();
+    const { platform } = await renderEditor();
     platform.images.encodeJpeg.mockRejectedValue(new Error('Unsupported image format'));
 
     await pressButtons('Add a photo', 'Choose from my photos');
@@ -79,7 +76,7 @@ describe('picking a profile photo', () => {
 describe('saving a profile photo', () => {
   it('uploads the photo after the profile', async () => {
     mockApi.onPut('/me/photo').reply(200, ME_WITH_PHOTO);
-    const { pressButtons } = await renderEditor();
+    await renderEditor();
 
     await pressButtons('Add a photo', 'Take a photo', 'Save');
     await screen.findByText('Profile saved');
@@ -89,7 +86,7 @@ describe('saving a profile photo', () => {
 
   it('deletes a removed photo', async () => {
     mockApi.onDelete('/me/photo').reply(200, createFamilyMe());
-    const { pressButtons } = await renderEditor(ME_WITH_PHOTO);
+    await renderEditor(ME_WITH_PHOTO);
 
     await pressButtons('Change photo', 'Remove photo', 'Save');
     await screen.findByText('Profile saved');
@@ -101,11 +98,10 @@ describe('saving a profile photo', () => {
 describe('a failed photo upload during onboarding', () => {
   const failFirstUpload = async () => {
     mockApi.onPut('/me/photo').networkErrorOnce().onPut('/me/photo').reply(200, ME_WITH_PHOTO);
-    const editor = await renderEditor(createMe({ role: 'family', profile: null }));
-    await editor.user.paste(screen.getByLabelText('Your name'), 'Hanna');
-    await editor.pressButtons('Area', 'Bole', 'Add a photo', 'Take a photo', 'Save and start');
+    const { user } = await renderEditor(createMe({ role: 'family', profile: null }));
+    await user.paste(screen.getByLabelText('Your name'), 'Hanna');
+    await pressButtons('Area', 'Bole', 'Add a photo', 'Take a photo', 'Save and start');
     await screen.findByText('Your photo was not saved');
-    return editor;
   };
 
   it('keeps onboarding open', async () => {
@@ -118,7 +114,7 @@ describe('a failed photo upload during onboarding', () => {
     ['Try again', ME_WITH_PHOTO],
     ['Later', createFamilyMe()],
   ])('finishes onboarding after "%s"', async (label, expectedMe) => {
-    const { pressButtons } = await failFirstUpload();
+    await failFirstUpload();
 
     await pressButtons(label);
     await screen.findByText('Profile saved');

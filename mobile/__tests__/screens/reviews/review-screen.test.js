@@ -1,16 +1,21 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import ReviewScreen from '../../../screens/reviews/review-screen';
 import { queryClient } from '../../../services/query-client';
 import { CONNECTION_ID, createConnection } from '../../support/chat-factories';
+import { advanceTime, createTimestamp } from '../../support/clock';
+import { findButton, getButton } from '../../support/interactions';
 import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen, setOnline } from '../../support/render-screen';
-import { createReview, createTimestamp } from '../../support/safety-factories';
+import { createReview } from '../../support/safety-factories';
 
 const getStar = (stars) => screen.getByRole('radio', { name: new RegExp(`^${stars} of 5`) });
-const getButton = (name) => screen.getByRole('button', { name });
 
-const createStatus = (overrides) => ({ review: null, opensAt: createTimestamp(-1), ...overrides });
+const createStatus = (overrides) => ({
+  review: null,
+  opensAt: createTimestamp({ hours: -1 }),
+  ...overrides,
+});
 
 const mockStatus = (overrides) =>
   mockApi.onGet(`/connections/${CONNECTION_ID}/review`).reply(200, createStatus(overrides));
@@ -31,9 +36,6 @@ const sendReview = async (user, comment) => {
   await user.press(getButton('Send review'));
 };
 
-jest.useFakeTimers();
-beforeEach(() => jest.setSystemTime(new Date('2027-01-08T09:00:00Z')));
-
 describe('before the form opens', () => {
   it('acceptance check 9: says when a connection of 2 hours can be reviewed', async () => {
     await renderReview({ opensAt: '2027-01-09T06:59:30Z' });
@@ -45,7 +47,7 @@ describe('before the form opens', () => {
   it('opens the form when the time comes', async () => {
     await renderReview({ opensAt: '2027-01-08T09:00:30Z' });
 
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceTime(30_000);
 
     expect(getButton('Send review')).toBeEnabled();
   });
@@ -109,7 +111,7 @@ describe('a new review', () => {
 
     await sendReview(user, 'Kind and fair.');
 
-    expect(await screen.findByRole('button', { name: 'Save changes' })).toBeOnTheScreen();
+    expect(await findButton('Save changes')).toBeOnTheScreen();
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Kind and fair.');
   });
 
@@ -148,7 +150,7 @@ describe('an existing review', () => {
   });
 
   it('is read-only after 7 days', async () => {
-    await renderReview({ review: createReview({ editableUntil: createTimestamp(-1) }) });
+    await renderReview({ review: createReview({ editableUntil: createTimestamp({ hours: -1 }) }) });
 
     expect(screen.getByText('This review is final')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save changes' })).toBeNull();

@@ -1,17 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import UserReviewsScreen from '../../../screens/reviews/user-reviews-screen';
-import { createProfile } from '../../support/factories';
+import { createPage, createProfile } from '../../support/factories';
+import { findButton } from '../../support/interactions';
 import { mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
-import { createPage, createReview } from '../../support/safety-factories';
+import { createReview } from '../../support/safety-factories';
 
 const renderReviews = (reviews, userId = 'user-id') => {
   mockApi.onGet(`/users/${userId}/reviews`).reply(200, createPage(reviews));
   return renderScreen(UserReviewsScreen, { params: { userId } });
 };
-
-jest.useFakeTimers();
 
 it('shows the rating average', async () => {
   mockApi.onGet('/users/user-id').reply(200, createProfile({ ratingAvg: 4.667, ratingCount: 3 }));
@@ -30,7 +29,7 @@ it('shows an anonymised review without a name', async () => {
 it("leads from the user's own empty list to Connections", async () => {
   const { user } = await renderReviews([], 'my-user-id');
 
-  await user.press(await screen.findByRole('button', { name: 'See my connections' }));
+  await user.press(await findButton('See my connections'));
 
   expect(getCurrentRoute().params.screen).toBe('Connections');
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import HelpLinesScreen from '../../../screens/safety/help-lines-screen';
+import { getButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render-screen';
 
 it.each([
@@ -12,7 +13,7 @@ it.each([
 ])('dials %s at %s', async (name, number) => {
   const { user, platform } = await renderScreen(HelpLinesScreen, { me: null, isOnline: false });
 
-  await user.press(screen.getByRole('button', { name }));
+  await user.press(getButton(name));
 
   expect(platform.system.dialNumber).toHaveBeenCalledWith(number);
 });
@@ -21,7 +22,7 @@ it('says so when the device has no dialler', async () => {
   const { user, platform } = await renderScreen(HelpLinesScreen);
   platform.system.dialNumber.mockResolvedValue(false);
 
-  await user.press(screen.getByRole('button', { name: /^Police/ }));
+  await user.press(getButton(/^Police/));
 
   expect(await screen.findByText(/This device cannot call/)).toBeOnTheScreen();
 });

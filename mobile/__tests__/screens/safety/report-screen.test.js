@@ -1,18 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import ReportScreen from '../../../screens/safety/report-screen';
+import { createTimestamp } from '../../support/clock';
+import { createPage } from '../../support/factories';
+import { findButton, getButton } from '../../support/interactions';
 import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
-import {
-  createBlock,
-  createPage,
-  createReport,
-  createTimestamp,
-} from '../../support/safety-factories';
+import { createBlock, createReport } from '../../support/safety-factories';
 
 const SUBJECT = { subjectId: 'other-user-id', connectionId: 'connection-id' };
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 const renderReport = async (options) => {
   const params = { ...SUBJECT, subjectName: 'Hanna T.' };
@@ -57,7 +53,7 @@ it('refuses details of more than 1000 code points', async () => {
 it('keeps the input at the daily limit', async () => {
   mockApi
     .onPost('/reports')
-    .reply(429, createRefusal('report_limit', { retryAt: createTimestamp(5) }));
+    .reply(429, createRefusal('report_limit', { retryAt: createTimestamp({ hours: 5 }) }));
 
   await sendReport('They asked for a fee.');
 
@@ -74,7 +70,7 @@ it('cannot be sent offline', async () => {
 it('closes without a question after sending', async () => {
   const user = await sendReport();
 
-  await user.press(await screen.findByRole('button', { name: 'Done' }));
+  await user.press(await findButton('Done'));
 
   expect(getCurrentRoute().name).toBe('Previous');
 });
@@ -83,7 +79,7 @@ it('offers to block the subject too', async () => {
   mockApi.onPost('/blocks').reply(201, createBlock());
   const user = await sendReport();
 
-  await user.press(await screen.findByRole('button', { name: 'Block Hanna T. too' }));
+  await user.press(await findButton('Block Hanna T. too'));
   await user.press(getButton('Block'));
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));

@@ -2,15 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../../navigation/navigation-ref';
 import SafetyScreen from '../../../screens/safety/safety-screen';
-import { createMe } from '../../support/factories';
+import { advanceTime } from '../../support/clock';
+import { createMe, createPage } from '../../support/factories';
+import { findButton, getButton } from '../../support/interactions';
 import { mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
-import { createPage, createReport } from '../../support/safety-factories';
+import { createReport } from '../../support/safety-factories';
 
 const mockReports = (reports, nextCursor) =>
   mockApi.onGet('/reports').replyOnce(200, createPage(reports, nextCursor));
-
-jest.useFakeTimers();
 
 describe('tips and help lines', () => {
   it.each([
@@ -19,7 +19,7 @@ describe('tips and help lines', () => {
   ])('opens a tip for the role %s', async (role, name, tipId) => {
     const { user } = await renderScreen(SafetyScreen, { me: createMe({ role }) });
 
-    await user.press(screen.getByRole('button', { name }));
+    await user.press(getButton(name));
 
     expect(getCurrentRoute()).toEqual({ name: 'SafetyTip', params: { tipId, role } });
   });
@@ -35,7 +35,7 @@ describe('tips and help lines', () => {
   it('dials the police while signed out and offline', async () => {
     const { user, platform } = await renderScreen(SafetyScreen, { me: null, isOnline: false });
 
-    await user.press(screen.getByRole('button', { name: 'Police 991' }));
+    await user.press(getButton('Police 991'));
 
     expect(platform.system.dialNumber).toHaveBeenCalledWith('991');
   });
@@ -65,7 +65,7 @@ describe('own reports', () => {
     mockReports([createReport()]);
     const { user } = await renderScreen(SafetyScreen);
 
-    await user.press(await screen.findByRole('button', { name: /Fraud/ }));
+    await user.press(await findButton(/Fraud/));
 
     expect(screen.getByText('They asked for a fee.')).toBeOnTheScreen();
   });
@@ -75,7 +75,7 @@ describe('own reports', () => {
     mockReports([createReport({ id: 'earlier-id', reason: 'harassment' })]);
     const { user } = await renderScreen(SafetyScreen);
 
-    await user.press(await screen.findByRole('button', { name: 'Show earlier reports' }));
+    await user.press(await findButton('Show earlier reports'));
 
     expect(await screen.findByText('Harassment')).toBeOnTheScreen();
   });
@@ -84,8 +84,8 @@ describe('own reports', () => {
     mockReports([createReport()]);
     mockReports([createReport({ state: 'actioned' })]);
     const { user } = await renderScreen(SafetyScreen);
-    await user.press(screen.getByRole('button', { name: 'More help lines' }));
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await user.press(getButton('More help lines'));
+    await advanceTime(60_000);
 
     await act(async () => navigationRef.goBack());
 
@@ -111,7 +111,7 @@ describe('own reports', () => {
     mockReports([createReport()]);
     const { user } = await renderScreen(SafetyScreen);
 
-    await user.press(await screen.findByRole('button', { name: /Try again/ }));
+    await user.press(await findButton(/Try again/));
 
     expect(await screen.findByText('In review')).toBeOnTheScreen();
   });

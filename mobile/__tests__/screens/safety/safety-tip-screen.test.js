@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { TIP_IDS_BY_ROLE } from '../../../constants/safety-tips';
 import SafetyTipScreen from '../../../screens/safety/safety-tip-screen';
+import { getButton } from '../../support/interactions';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
 
 const TIP_PARAMS = Object.entries(TIP_IDS_BY_ROLE).flatMap(([role, tipIds]) =>
@@ -19,7 +20,7 @@ it.each(TIP_PARAMS)('has text for every point of the $role tip $tipId', async (p
 it('continues with the next tip of the role', async () => {
   const { user } = await renderTip({ role: 'family', tipId: 'terms' });
 
-  await user.press(screen.getByRole('button', { name: 'Next tip' }));
+  await user.press(getButton('Next tip'));
 
   expect(screen.getByText('See the ID, never keep it')).toBeOnTheScreen();
 });
@@ -27,7 +28,7 @@ it('continues with the next tip of the role', async () => {
 it('goes back after the last tip', async () => {
   const { user } = await renderTip({ role: 'helper', tipId: 'minimumAge' });
 
-  await user.press(screen.getByRole('button', { name: 'Done' }));
+  await user.press(getButton('Done'));
 
   expect(getCurrentRoute().name).toBe('Previous');
 });

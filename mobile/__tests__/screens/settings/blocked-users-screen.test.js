@@ -1,19 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
 import BlockedUsersScreen from '../../../screens/settings/blocked-users-screen';
+import { createPage } from '../../support/factories';
+import { findButton } from '../../support/interactions';
 import { mockApi } from '../../support/mock-api';
 import { renderScreen } from '../../support/render-screen';
-import { createBlock, createPage } from '../../support/safety-factories';
+import { createBlock } from '../../support/safety-factories';
 
 const unblockUser = async () => {
   mockApi.onGet('/blocks').replyOnce(200, createPage([createBlock()]));
   mockApi.onGet('/blocks').reply(200, createPage([]));
   const { user } = await renderScreen(BlockedUsersScreen);
-  await user.press(await screen.findByRole('button', { name: 'Unblock, Hanna T.' }));
+  await user.press(await findButton('Unblock, Hanna T.'));
   await user.press(screen.getByLabelText('Unblock'));
 };
-
-jest.useFakeTimers();
 
 it('removes an unblocked user from the list', async () => {
   mockApi.onDelete('/blocks/other-user-id').reply(204);

@@ -4,12 +4,12 @@ import DeleteAccountScreen from '../../../screens/settings/delete-account-screen
 import { endSession } from '../../../services/session-service';
 import { useAuthStore } from '../../../stores/auth-store';
 import { createMe, createProfile } from '../../support/factories';
+import { getButton } from '../../support/interactions';
 import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
 
 const CONFIRMATION = 'Your account was deleted.';
 
-const getButton = (name) => screen.getByRole('button', { name });
 const getSessionStatus = () => useAuthStore.getState().status;
 
 const deleteAccount = async () => {
@@ -17,8 +17,6 @@ const deleteAccount = async () => {
   await user.press(getButton('Delete my account'));
   await user.press(getButton('Yes, delete it'));
 };
-
-jest.useFakeTimers();
 
 describe('deletion', () => {
   it('signs the user out', async () => {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import MeScreen from '../../../screens/settings/me-screen';
 import { createMe, createProfile } from '../../support/factories';
+import { getButton } from '../../support/interactions';
 import { getRequestBodies, mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
 
@@ -28,7 +29,7 @@ it.each([
 ])('navigates from %s', async (name, expectedRoute) => {
   const { user } = await renderMe();
 
-  await user.press(screen.getByRole('button', { name }));
+  await user.press(getButton(name));
 
   expect(getCurrentRoute()).toEqual(expectedRoute);
 });

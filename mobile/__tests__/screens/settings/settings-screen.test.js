@@ -6,21 +6,19 @@ import { useAuthStore } from '../../../stores/auth-store';
 import { enqueueMessage } from '../../../stores/outbox-store';
 import { usePreferencesStore } from '../../../stores/preferences-store';
 import { createFakePlatform } from '../../support/fake-platform';
-import { getRequestBodies, mockApi } from '../../support/mock-api';
+import { findButton, getButton } from '../../support/interactions';
+import { deferResponse, getRequestBodies, mockApi } from '../../support/mock-api';
 import { renderScreen } from '../../support/render-screen';
 
-const getButton = (name) => screen.getByRole('button', { name });
 const getSwitch = (name) => screen.getByRole('switch', { name });
 
 const renderWithoutPermission = async ({ canAskAgain }) => {
   const platform = createFakePlatform();
   platform.push.getPermission.mockResolvedValueOnce({ status: 'denied', canAskAgain });
   const { user } = await renderScreen(SettingsScreen, { platform });
-  const banner = await screen.findByRole('button', { name: /Notifications are off/ });
+  const banner = await findButton(/Notifications are off/);
   return { user, platform, banner };
 };
-
-jest.useFakeTimers({ now: new Date('2027-01-08T09:00:00Z') });
 
 describe('language and time', () => {
   it('switches the language at once', async () => {
@@ -47,7 +45,7 @@ describe('language and time', () => {
 
 describe('notifications', () => {
   it('shows a toggle as changed while it is saved', async () => {
-    mockApi.onPatch('/me').reply(() => new Promise(() => {}));
+    deferResponse(mockApi.onPatch('/me'));
     const { user } = await renderScreen(SettingsScreen);
 
     await user.press(getSwitch('New messages'));

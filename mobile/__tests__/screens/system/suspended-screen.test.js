@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import SuspendedScreen from '../../../screens/system/suspended-screen';
+import { findButton, getButton } from '../../support/interactions';
 import { mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
 
@@ -17,7 +18,7 @@ it('shows the support contact', async () => {
 it('copies the support contact', async () => {
   const { user, platform } = await renderScreen(SuspendedScreen, { me: null });
 
-  await user.press(await screen.findByRole('button', { name: 'Copy' }));
+  await user.press(await findButton('Copy'));
 
   expect(platform.system.copyText).toHaveBeenCalledWith('support@wabi.example');
 });
@@ -25,7 +26,7 @@ it('copies the support contact', async () => {
 it('opens the safety tips offline', async () => {
   const { user } = await renderScreen(SuspendedScreen, { me: null, isOnline: false });
 
-  await user.press(screen.getByRole('button', { name: 'Safety tips and help lines' }));
+  await user.press(getButton('Safety tips and help lines'));
 
   expect(getCurrentRoute().name).toBe('SafetyTips');
 });

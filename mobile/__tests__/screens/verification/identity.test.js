@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../support/interactions';
 import {
   completeIdentityStep,
   enterIdNumber,
   findIdNumberInput,
   giveConsent,
   ID_NUMBER,
-  pressButton,
   renderVerification,
   selectBirthDate,
 } from '../../support/render-verification';
-
-jest.useFakeTimers({ now: new Date('2027-01-08T09:00:00Z') });
 
 beforeEach(async () => {
   await renderVerification();

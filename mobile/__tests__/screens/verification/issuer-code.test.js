@@ -1,14 +1,14 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../support/clock';
+import { getButton, pressButton } from '../../support/interactions';
 import { createRefusal, getRequestBodies, mockApi } from '../../support/mock-api';
 import { setOnline } from '../../support/render-screen';
 import {
-  advanceTime,
   completeSteps,
   enterIdNumber,
   ID_NUMBER,
   mockStatus,
-  pressButton,
   renderVerification,
 } from '../../support/render-verification';
 import {
@@ -19,8 +19,6 @@ import {
 
 const CONFIRM_URL = '/verification/confirm-issuer-code';
 const RESEND_URL = '/verification/request-issuer-code';
-
-jest.useFakeTimers({ now: new Date('2027-01-08T09:00:00Z') });
 
 const enterCode = async () => {
   await fireEventAsync.changeText(await screen.findByLabelText('6-digit code'), '123456');
@@ -49,7 +47,7 @@ describe('right after the upload', () => {
 
     await advanceTime(61_000);
 
-    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+    expect(getButton('Send a new code')).toBeOnTheScreen();
   });
 });
 
@@ -138,7 +136,7 @@ describe('after a restart', () => {
 
     await enterCode();
 
-    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+    expect(getButton('Continue')).toBeDisabled();
     expect(mockApi.history.post).toEqual([]);
   });
 

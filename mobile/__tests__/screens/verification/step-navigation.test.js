@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { navigationRef } from '../../../navigation/navigation-ref';
+import { getButton, pressButton } from '../../support/interactions';
 import {
   completeCardStep,
   completeIdentityStep,
@@ -9,12 +10,9 @@ import {
   enterIdNumber,
   findIdNumberInput,
   giveConsent,
-  pressButton,
   renderVerification,
 } from '../../support/render-verification';
 import { createStatus } from '../../support/verification-factories';
-
-jest.useFakeTimers();
 
 const itOnAndroid = Platform.OS === 'android' ? it : it.skip;
 
@@ -69,7 +67,7 @@ it('returns to the summary after a correction', async () => {
   await enterIdNumber('482173051947');
   await pressButton('Continue');
 
-  expect(screen.getByRole('button', { name: /4821 7305 1947/ })).toBeOnTheScreen();
+  expect(getButton(/4821 7305 1947/)).toBeOnTheScreen();
 });
 
 it('deletes the photos when the user stops the check', async () => {

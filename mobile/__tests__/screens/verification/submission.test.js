@@ -2,15 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { startCachePersistence } from '../../../services/cache-persistence';
-import { createRefusal, mockApi } from '../../support/mock-api';
+import { advanceTime } from '../../support/clock';
+import { getButton, pressButton } from '../../support/interactions';
+import { createRefusal, deferResponse, mockApi } from '../../support/mock-api';
 import { setOnline } from '../../support/render-screen';
 import {
-  advanceTime,
   completeSteps,
   findIdNumberInput,
   ID_NUMBER,
   mockStatus,
-  pressButton,
   renderVerification,
 } from '../../support/render-verification';
 import {
@@ -20,8 +20,6 @@ import {
 } from '../../support/verification-factories';
 
 const POLL_INTERVAL_MS = 15_000;
-
-jest.useFakeTimers({ now: new Date('2027-01-08T09:00:00Z') });
 
 const renderSummary = async (status) => {
   const result = await renderVerification(status);
@@ -81,7 +79,7 @@ describe('an accepted upload', () => {
 
 describe('an upload in progress', () => {
   beforeEach(async () => {
-    mockUpload().reply(() => new Promise(() => {}));
+    deferResponse(mockUpload());
     await renderSummary();
     await sendSubmission();
   });
@@ -169,18 +167,18 @@ it('disables sending while offline, with the reason', async () => {
 
   await setOnline(false);
 
-  expect(screen.getByRole('button', { name: 'Send for checking' })).toBeDisabled();
+  expect(getButton('Send for checking')).toBeDisabled();
   expect(screen.getByText(/You need internet/)).toBeOnTheScreen();
 });
 
 it('disables sending until the issuer is available again', async () => {
   await renderSummary(createStatus({ isIssuerAvailable: false }));
-  expect(screen.getByRole('button', { name: 'Send for checking' })).toBeDisabled();
+  expect(getButton('Send for checking')).toBeDisabled();
 
   mockStatus(createStatus());
   await advanceTime(POLL_INTERVAL_MS);
 
-  expect(screen.getByRole('button', { name: 'Send for checking' })).toBeEnabled();
+  expect(getButton('Send for checking')).toBeEnabled();
 });
 
 it('prefills the next attempt after a rejection', async () => {

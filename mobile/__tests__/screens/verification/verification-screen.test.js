@@ -1,21 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import openapi from '../../../../server/openapi.json';
+import { QUERY_KEYS } from '../../../constants/query-keys';
 import en from '../../../locales/en/verification.json';
 import VerificationScreen from '../../../screens/verification/verification-screen';
 import { queryClient } from '../../../services/query-client';
-import { ME_QUERY_KEY } from '../../../services/session-service';
 import { useAuthStore } from '../../../stores/auth-store';
 import { playSuccessHaptic } from '../../../utils/haptics';
+import { advanceTime } from '../../support/clock';
 import { createMe } from '../../support/factories';
-import { mockApi } from '../../support/mock-api';
+import { getButton, pressButton } from '../../support/interactions';
+import { deferResponse, mockApi } from '../../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../../support/render-screen';
-import {
-  advanceTime,
-  mockStatus,
-  pressButton,
-  renderVerification,
-} from '../../support/render-verification';
+import { mockStatus, renderVerification } from '../../support/render-verification';
 import {
   createPassedStatus,
   createPendingStatus,
@@ -24,13 +21,12 @@ import {
 } from '../../support/verification-factories';
 
 jest.mock('../../../utils/haptics');
-jest.useFakeTimers({ now: new Date('2027-01-08T09:00:00Z') });
 
 const POLL_TIMEOUT_MS = 16_000;
 
 describe('without a status', () => {
   it('shows a skeleton', async () => {
-    mockApi.onGet('/verification/status').reply(() => new Promise(() => {}));
+    deferResponse(mockApi.onGet('/verification/status'));
 
     await renderScreen(VerificationScreen);
 
@@ -117,7 +113,7 @@ describe('a pass found by polling', () => {
   it('updates the cached user', async () => {
     await advanceTime(100);
 
-    expect(queryClient.getQueryData(ME_QUERY_KEY).verification).toBe('verified');
+    expect(queryClient.getQueryData(QUERY_KEYS.me).verification).toBe('verified');
   });
 
   it('ends the polling', async () => {
@@ -183,6 +179,6 @@ describe('attempt limit', () => {
 
     await advanceTime(POLL_TIMEOUT_MS);
 
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(getButton('Try again')).toBeOnTheScreen();
   });
 });
