@@ -35,12 +35,12 @@ export const TIP_ICONS = {
 
 /** The advice for each `RejectionReason` of the API. `tips` are keys of TIP_ICONS. */
 export const REJECTIONS = {
-  id_not_found: { illustration: 'idRecordRejected', tips: ['checkNumber', 'visitFayda'] },
-  id_inactive: { illustration: 'idRecordRejected', tips: ['visitFayda', 'checkNumber'] },
-  dob_mismatch: { illustration: 'idRecordRejected', tips: ['checkDate', 'checkCalendar'] },
-  issuer_phone_missing: { illustration: 'idRecordRejected', tips: ['visitFayda'] },
+  id_not_found: { illustration: 'idNotFound', tips: ['checkNumber', 'visitFayda'] },
+  id_inactive: { illustration: 'idInactive', tips: ['visitFayda', 'checkNumber'] },
+  dob_mismatch: { illustration: 'birthDateMismatch', tips: ['checkDate', 'checkCalendar'] },
+  issuer_phone_missing: { illustration: 'issuerPhoneMissing', tips: ['visitFayda'] },
   id_already_registered: {
-    illustration: 'idRecordRejected',
+    illustration: 'idAlreadyRegistered',
     tips: ['useOldNumber', 'contactSupport'],
     needsSupport: true,
   },
@@ -51,6 +51,6 @@ export const REJECTIONS = {
   selfie_blurry: { illustration: 'selfieBlurry', tips: ['holdStill', 'wipeLens'] },
   blink_not_detected: { illustration: 'selfieBlink', tips: ['awaitVibration', 'removeGlasses'] },
   head_turn_not_detected: { illustration: 'selfieHeadTurn', tips: ['turnHead', 'holdStill'] },
-  face_mismatch: { illustration: 'selfieRejected', tips: ['useOwnId', 'showFace'] },
-  unknown: { illustration: 'cardRejected', tips: ['useOwnId', 'useDaylight'] },
+  face_mismatch: { illustration: 'faceMismatch', tips: ['useOwnId', 'showFace'] },
+  unknown: { illustration: 'unknownRejection', tips: ['useOwnId', 'useDaylight'] },
 };

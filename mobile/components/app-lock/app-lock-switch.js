@@ -41,7 +41,7 @@ const AppLockSwitch = () => {
       >
         <EmptyState
           compact
-          illustration="locked"
+          illustration="noScreenLock"
           title={t('settings.appLock.unavailableTitle')}
           message={t('settings.appLock.unavailableMessage')}
         />

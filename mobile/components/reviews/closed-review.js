@@ -16,7 +16,7 @@ const ClosedReview = ({ user, status: { review, opensAt } }) => {
   if (!opensAt) {
     return (
       <EmptyState
-        illustration="noReviews"
+        illustration="reviewNotAllowed"
         title={t('reviews.notAllowed')}
         message={t('errors.review_not_allowed')}
       />

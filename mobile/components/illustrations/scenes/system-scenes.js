@@ -6,7 +6,7 @@ import { Bell, Bubble, Page, Phone, ReportPage } from '../parts/messaging';
 import { Shape, Stroke } from '../parts/primitives';
 import Scene from '../parts/scene';
 import { Badge, Sparkle, Star } from '../parts/symbols';
-import { Calendar } from '../parts/time';
+import { Calendar, Hourglass } from '../parts/time';
 
 const LoadError = () => (
   <Scene tone="danger">
@@ -60,6 +60,21 @@ const Locked = () => (
   </Scene>
 );
 
+const NoScreenLock = () => (
+  <Scene tone="violet">
+    <Phone scale={1.1} rotation={-6}>
+      <Stroke
+        d="M-15-14h30.2M-15 2h30.2M-15 18h30.2"
+        color={PALETTE.darkGray}
+        width={7}
+        strokeDasharray="0.1 14.9"
+      />
+      <Stroke d="M-15-14h30L0 2v16" color={PALETTE.green} width={3} />
+    </Phone>
+    <Badge symbol="plus" x={42} y={40} />
+  </Scene>
+);
+
 const Suspended = () => (
   <Scene tone="danger" hasGround>
     <House y={62} scale={1.3} roof={PALETTE.darkGray} />
@@ -84,6 +99,17 @@ const ReviewTooEarly = () => (
       <Star y={13} scale={1.6} />
     </Calendar>
     <Badge symbol="clock" x={46} y={40} />
+  </Scene>
+);
+
+const ReviewNotAllowed = () => (
+  <Scene tone="warning">
+    <Bubble x={-6} y={-10} scale={1.8} color={PALETTE.darkGray}>
+      {[-19, 0, 19].map((x) => (
+        <Star key={x} x={x} scale={0.6} color={PALETTE.cream} />
+      ))}
+    </Bubble>
+    <Hourglass x={50} y={32} rotation={8} />
   </Scene>
 );
 
@@ -128,9 +154,11 @@ export const SYSTEM_SCENES = {
   unavailable: Unavailable,
   crash: Crash,
   locked: Locked,
+  noScreenLock: NoScreenLock,
   suspended: Suspended,
   sessionExpired: SessionExpired,
   reviewTooEarly: ReviewTooEarly,
+  reviewNotAllowed: ReviewNotAllowed,
   reportSent: ReportSent,
   notifications: Notifications,
   deleteAccount: DeleteAccount,

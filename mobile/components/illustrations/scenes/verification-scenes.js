@@ -1,10 +1,8 @@
-import { Ellipse, G, Rect } from 'react-native-svg';
-
 import { PALETTE } from '../palette';
-import { CoffeePot, Cup, Magnifier } from '../parts/household';
-import { CardBack, CardFront, Shield } from '../parts/identity';
+import { CoffeePot, Cup, Magnifier, Padlock } from '../parts/household';
+import { CardFront, Shield } from '../parts/identity';
 import { Bubble, Camera, Phone } from '../parts/messaging';
-import { Person, Woman } from '../parts/people';
+import { Woman } from '../parts/people';
 import { Stroke } from '../parts/primitives';
 import Scene from '../parts/scene';
 import { Badge, Sparkle } from '../parts/symbols';
@@ -55,86 +53,6 @@ const Verified = () => (
   </Scene>
 );
 
-const CardRejected = () => (
-  <Scene tone="danger">
-    <CardFront x={-2} y={-2} scale={0.41} rotation={-6} />
-    <G opacity={0.5}>
-      <CardFront x={2} y={0} scale={0.41} rotation={-4} />
-    </G>
-    <Badge symbol="alert" x={52} y={44} />
-  </Scene>
-);
-
-const Portrait = (womanProps) => <Woman y={-2} scale={0.85} isSmiling={false} {...womanProps} />;
-
-/** `children` are drawn on the phone's screen. */
-const SelfieRejected = ({ children = <Portrait /> }) => (
-  <Scene tone="danger">
-    <Phone scale={1.2} rotation={-6}>
-      {children}
-    </Phone>
-    <Badge symbol="alert" x={46} y={44} />
-  </Scene>
-);
-
-const SelfieTooFar = () => (
-  <SelfieRejected>
-    <Ellipse
-      rx={21}
-      ry={30}
-      fill="none"
-      stroke={PALETTE.darkGray}
-      strokeWidth={2}
-      strokeDasharray="5 4"
-    />
-    <Portrait x={-13} y={26} scale={0.38} />
-  </SelfieRejected>
-);
-
-const SelfieWithTwoFaces = () => (
-  <SelfieRejected>
-    <Person x={9} y={-20} scale={0.58} />
-    <Portrait x={-7} y={8} scale={0.64} />
-  </SelfieRejected>
-);
-
-const SelfieTooDark = () => (
-  <SelfieRejected>
-    <Portrait />
-    <Rect x={-27} y={-51} width={54} height={102} rx={7} fill={PALETTE.hair} opacity={0.78} />
-  </SelfieRejected>
-);
-
-const SelfieBlurry = () => (
-  <SelfieRejected>
-    <Portrait x={-1.5} />
-    <G opacity={0.5}>
-      <Portrait x={1.5} y={0} />
-    </G>
-    <Stroke d="M-39-22v22M-46-16v10M39-22v22M46-16v10" color={PALETTE.darkGray} width={3} />
-  </SelfieRejected>
-);
-
-const SelfieBlink = () => (
-  <SelfieRejected>
-    <Portrait areEyesClosed />
-  </SelfieRejected>
-);
-
-const SelfieHeadTurn = () => (
-  <SelfieRejected>
-    <Portrait isHeadTurned />
-    <Stroke d="M-13-28q13-10 26 0m-1.5-6.5 1.5 6.5-6.5 1" color={PALETTE.green} width={3} />
-  </SelfieRejected>
-);
-
-const IdRecordRejected = () => (
-  <Scene tone="danger">
-    <CardBack y={4} scale={0.43} rotation={-6} />
-    <Badge symbol="question" x={58} y={-42} />
-  </Scene>
-);
-
 const AttemptLimit = () => (
   <Scene tone="warning">
     <Clock x={-6} />
@@ -145,7 +63,14 @@ const AttemptLimit = () => (
 const CameraDenied = () => (
   <Scene tone="warning">
     <Camera y={-4} rotation={-6} />
-    <Badge symbol="cross" x={50} y={38} />
+    <Padlock x={48} y={32} scale={0.62} />
+  </Scene>
+);
+
+const CameraFailed = () => (
+  <Scene tone="danger">
+    <Camera y={-4} rotation={8} />
+    <Badge symbol="refresh" x={48} y={40} />
   </Scene>
 );
 
@@ -166,16 +91,8 @@ export const VERIFICATION_SCENES = {
   verificationSlow: VerificationSlow,
   verificationReview: VerificationReview,
   verified: Verified,
-  cardRejected: CardRejected,
-  selfieRejected: SelfieRejected,
-  selfieTooFar: SelfieTooFar,
-  selfieWithTwoFaces: SelfieWithTwoFaces,
-  selfieTooDark: SelfieTooDark,
-  selfieBlurry: SelfieBlurry,
-  selfieBlink: SelfieBlink,
-  selfieHeadTurn: SelfieHeadTurn,
-  idRecordRejected: IdRecordRejected,
   attemptLimit: AttemptLimit,
   cameraDenied: CameraDenied,
+  cameraFailed: CameraFailed,
   issuerCode: IssuerCode,
 };

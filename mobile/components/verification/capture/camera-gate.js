@@ -20,7 +20,7 @@ const CameraProblem = ({ header, problem, ...buttonProps }) => {
     >
       <EmptyState
         large
-        illustration="cameraDenied"
+        illustration={problem === 'failed' ? 'cameraFailed' : 'cameraDenied'}
         title={t(`verification.camera.${problem}.title`)}
         message={t(`verification.camera.${problem}.message`)}
       />
