@@ -78,3 +78,22 @@ test('expired session', async ({ api, openApp, capture, t }) => {
   await expect(page.getByText(t('auth.expired.title'))).toBeVisible();
   await capture(page, 'session-expired');
 });
+
+test('unloaded account', async ({ api, openApp, capture, t }) => {
+  const page = await openApp(null);
+  await expect(page.getByText(t('auth.signIn.title'))).toBeVisible();
+  const { phone } = await api.createHelper();
+  await page.route('**/me', (route) => route.abort());
+  await page.goto(`${page.url()}&${new URLSearchParams({ signInAs: phone })}`);
+  await expect(page.getByText(t('ui.error.title'))).toBeVisible();
+  await capture(page, 'account-error');
+});
+
+test('crash recovery', async ({ api, openApp, capture, t }) => {
+  const page = await openApp(await api.createHelper());
+  const malformedPage = { items: [null], nextCursor: null };
+  await page.route('**/reports*', (route) => route.fulfill({ json: malformedPage }));
+  await page.getByRole('tab', { name: t('navigation.safety'), exact: true }).click();
+  await expect(page.getByText(t('common.crash.title'))).toBeVisible();
+  await capture(page, 'crash');
+});

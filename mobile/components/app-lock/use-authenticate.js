@@ -12,7 +12,7 @@ export const useAuthenticate = (onResult) => {
     mutationFn: () =>
       biometrics.authenticate({
         promptMessage: t('settings.appLock.prompt'),
-        cancelLabel: t('common.cancel'),
+        cancelLabel: t('ui.cancel'),
       }),
     onSuccess: (result) => onResult(result),
     onError: () => onResult('failed'),

@@ -8,7 +8,8 @@ import Text from '../ui/text';
 const MIN_ICON_WINDOW_HEIGHT = 700;
 
 const AuthHeading = ({ icon, title, message, children }) => {
-  const hasRoomForIcon = useWindowDimensions().height >= MIN_ICON_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = height / fontScale >= MIN_ICON_WINDOW_HEIGHT;
 
   return (
     <View style={styles.heading}>

@@ -1,12 +1,13 @@
-import { useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { normalizePhoneNumber } from '../../utils/phone-number';
-import FormInput from '../ui/form-input';
+import FieldMessage from '../ui/field-message';
 import Icon from '../ui/icon';
+import Input from '../ui/input';
 import Text from '../ui/text';
 
 const isValidPhone = (text) => normalizePhoneNumber(text) !== null;
@@ -17,7 +18,14 @@ const removeCountryPrefix = (text) => text.replace(/^\+251\s*/, '');
 const PhoneField = ({ control, name, onSubmit }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const text = useWatch({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error, invalid },
+  } = useController({
+    control,
+    name,
+    rules: { validate: (text) => isValidPhone(text) || t('errors.invalid_phone_number') },
+  });
 
   return (
     <View style={styles.field}>
@@ -26,29 +34,31 @@ const PhoneField = ({ control, name, onSubmit }) => {
         <View style={[styles.prefix, { backgroundColor: colors.fill }]}>
           <Text variant="heading">+251</Text>
         </View>
-        <FormInput
-          control={control}
-          name={name}
-          rules={{ validate: (value) => isValidPhone(value) || t('errors.invalid_phone_number') }}
-          formatValue={removeCountryPrefix}
+        <Input
+          ref={ref}
+          value={value}
+          invalid={invalid}
+          onChangeText={(text) => onChange(removeCountryPrefix(text))}
+          onBlur={onBlur}
           aria-label={t('auth.signIn.phoneLabel')}
           placeholder="911 23 45 67"
           inputMode="tel"
           autoComplete="tel"
           autoFocus
-          suffix={isValidPhone(text) && <Icon name="checkmark-circle" color="primary" />}
+          suffix={isValidPhone(value) && <Icon name="checkmark-circle" color="primary" />}
           onSubmitEditing={onSubmit}
           style={styles.number}
           inputStyle={styles.digits}
         />
       </View>
+      <FieldMessage error={error?.message} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  row: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
   prefix: {
     borderRadius: RADII.md,
     justifyContent: 'center',

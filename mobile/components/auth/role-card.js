@@ -11,7 +11,8 @@ const MIN_LARGE_PORTRAIT_WINDOW_WIDTH = 375;
 
 const RoleCard = ({ userRole, isSelected, onPress }) => {
   const { t } = useTranslation();
-  const portraitSize = useWindowDimensions().width < MIN_LARGE_PORTRAIT_WINDOW_WIDTH ? 72 : 104;
+  const { width, fontScale } = useWindowDimensions();
+  const portraitSize = width / fontScale < MIN_LARGE_PORTRAIT_WINDOW_WIDTH ? 72 : 104;
 
   return (
     <Card

@@ -8,7 +8,7 @@ import Skyline from '../illustrations/skyline';
 import WovenBorder from '../illustrations/woven-border';
 import Text from '../ui/text';
 
-const LATIN_NAME = 'Wabi';
+export const LATIN_NAME = 'Wabi';
 const ETHIOPIC_NAME = 'ዋቢ';
 
 // In a shorter window, the full cover would push the last languages off the screen.
@@ -17,7 +17,8 @@ const MIN_FULL_COVER_WINDOW_HEIGHT = 760;
 const WelcomeCover = () => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isCompact = useWindowDimensions().height < MIN_FULL_COVER_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_COVER_WINDOW_HEIGHT;
 
   return (
     <View style={[styles.cover, { backgroundColor: colors.cover }]}>

@@ -7,8 +7,11 @@ import { SPACING } from '../../constants/theme';
 import { playSelectionHaptic } from '../../utils/haptics';
 import FieldMessage from '../ui/field-message';
 import Icon from '../ui/icon';
+import PopIn from '../ui/pop-in';
 import Pressable from '../ui/pressable';
 import Text from '../ui/text';
+
+const STAR_SIZE = 40;
 
 const StarField = ({ control }) => {
   const { t } = useTranslation();
@@ -38,11 +41,13 @@ const StarField = ({ control }) => {
             onPress={() => selectStars(stars)}
             style={styles.star}
           >
-            <Icon
-              name={stars <= value ? 'star' : 'star-outline'}
-              color={stars <= value ? 'star' : 'textTertiary'}
-              size={40}
-            />
+            {stars <= value ? (
+              <PopIn>
+                <Icon name="star" color="star" size={STAR_SIZE} />
+              </PopIn>
+            ) : (
+              <Icon name="star-outline" color="amber" size={STAR_SIZE} />
+            )}
           </Pressable>
         ))}
       </View>

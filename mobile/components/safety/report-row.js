@@ -2,20 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { REPORT_STATE_TONES } from '../../constants/safety';
+import { REPORT_REASONS, REPORT_STATE_TONES } from '../../constants/safety';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/use-formatters';
 import { formatUserName } from '../../utils/user-name';
 import Avatar from '../ui/avatar';
 import Banner from '../ui/banner';
 import Card from '../ui/card';
+import Icon from '../ui/icon';
 import IconTile from '../ui/icon-tile';
 import ListRow from '../ui/list-row';
 import Pill from '../ui/pill';
 import Pressable from '../ui/pressable';
 import Sheet from '../ui/sheet';
 import Text from '../ui/text';
-import WrappingRow from '../ui/wrapping-row';
 
 const STATE_ICONS = { open: 'time', actioned: 'checkmark-circle', dismissed: 'archive' };
 
@@ -31,14 +31,13 @@ const ReportRow = ({ report: { subjectName, reason, details, state, createdAt } 
   return (
     <>
       <Pressable onPress={() => setIsSheetOpen(true)} style={styles.row}>
-        <IconTile icon="flag" tone="neutral" />
+        <IconTile {...REPORT_REASONS[reason]} />
         <View style={styles.labels}>
-          <WrappingRow style={styles.titleRow}>
-            <Text weight="semibold">{reasonLabel}</Text>
-            <Pill tone={tone} label={stateLabel} />
-          </WrappingRow>
+          <Text weight="semibold">{reasonLabel}</Text>
           <Text variant="secondary">{`${name} · ${formatRelativeTime(createdAt)}`}</Text>
+          <Pill tone={tone} icon={STATE_ICONS[state]} label={stateLabel} style={styles.state} />
         </View>
+        <Icon name="chevron-forward" size={18} color="textTertiary" />
       </Pressable>
       <Sheet visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={reasonLabel}>
         <ListRow
@@ -65,8 +64,8 @@ const ReportRow = ({ report: { subjectName, reason, details, state, createdAt } 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
-  labels: { flex: 1, gap: 2 },
-  titleRow: { justifyContent: 'space-between', rowGap: 2 },
+  labels: { flex: 1 },
+  state: { alignSelf: 'flex-start', marginTop: 6 },
   subject: { paddingVertical: 0 },
 });
 

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import SignOutSheet from './sign-out-sheet';
 import { useMe } from '../../hooks/use-me';
-import { signOut } from '../../services/auth-service';
 import { useOutboxStore } from '../../stores/outbox-store';
 import { formatPhoneNumber } from '../../utils/phone-number';
 import Banner from '../ui/banner';
-import ConfirmSheet from '../ui/confirm-sheet';
 import ListRow from '../ui/list-row';
 
 const SignOutRow = () => {
@@ -23,20 +22,16 @@ const SignOutRow = () => {
         subtitle={formatPhoneNumber(me.phone)}
         onPress={() => setIsSheetOpen(true)}
       />
-      <ConfirmSheet
+      <SignOutSheet
         visible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        icon="log-out"
-        title={t('profile.signOut.title')}
         message={t('settings.signOut.message')}
-        confirmLabel={t('profile.signOut.label')}
-        onConfirm={signOut}
         destructive={unsentCount > 0}
       >
         {unsentCount > 0 && (
           <Banner tone="warning" message={t('settings.signOut.unsent', { count: unsentCount })} />
         )}
-      </ConfirmSheet>
+      </SignOutSheet>
     </>
   );
 };

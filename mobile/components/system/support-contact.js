@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useSupportContact } from '../../hooks/use-support-contact';
 import { usePlatform } from '../../platform/platform-context';
 import { showToast } from '../../stores/toast-store';
 import Card from '../ui/card';
-import IconButton from '../ui/icon-button';
+import Icon from '../ui/icon';
 import ListRow from '../ui/list-row';
 
 /** The contact is free text (a number, an address or a handle), so it is copied, not opened. */
@@ -21,25 +20,18 @@ const SupportContact = () => {
   };
 
   return (
-    <Card list style={styles.card}>
+    <Card list>
       <ListRow
-        title={supportContact}
-        subtitle={t('common.support')}
-        trailing={
-          <IconButton
-            variant="filled"
-            icon="copy-outline"
-            label={t('common.copy')}
-            onPress={copyContact}
-          />
-        }
+        icon="help-buoy"
+        tone="teal"
+        title={t('common.support')}
+        subtitle={supportContact}
+        accessibilityHint={t('common.copy')}
+        trailing={<Icon name="copy-outline" color="textSecondary" />}
+        onPress={copyContact}
       />
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { alignSelf: 'stretch' },
-});
 
 export default SupportContact;

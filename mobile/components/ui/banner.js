@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import AlertRegion from './alert-region';
 import Icon from './icon';
 import IconButton from './icon-button';
 import Pressable from './pressable';
@@ -14,8 +15,6 @@ const DEFAULT_ICONS = {
   warning: 'warning',
   danger: 'alert-circle',
 };
-
-const ALERT_PROPS = { accessible: true, role: 'alert', 'aria-live': 'polite' };
 
 const Banner = ({
   title,
@@ -32,6 +31,14 @@ const Banner = ({
   const Container = isPressable ? Pressable : View;
   const foreground = `${tone}Text`;
   const borderColor = colors[`${tone}Border`];
+  const labels = (
+    <>
+      {title && <Text weight="semibold">{title}</Text>}
+      <Text variant="secondary" color={title ? 'textSecondary' : foreground}>
+        {message}
+      </Text>
+    </>
+  );
 
   return (
     <Container
@@ -44,16 +51,15 @@ const Banner = ({
       {...containerProps}
     >
       <View style={title && [styles.iconTile, { backgroundColor: borderColor }]}>
-        <Icon name={icon} size={title ? 22 : 19} color={foreground} />
+        <Icon name={icon} size={title ? 22 : 19} color={foreground} allowFontScaling={!title} />
       </View>
-      <View style={styles.labels} {...(tone === 'danger' && !isPressable && ALERT_PROPS)}>
-        {title && <Text weight="semibold">{title}</Text>}
-        {message && (
-          <Text variant="secondary" color={title ? 'textSecondary' : foreground}>
-            {message}
-          </Text>
-        )}
-      </View>
+      {tone === 'danger' && !isPressable ? (
+        <AlertRegion message={message} style={styles.labels}>
+          {labels}
+        </AlertRegion>
+      ) : (
+        <View style={styles.labels}>{labels}</View>
+      )}
       {isPressable && <Icon name="chevron-forward" size={18} color={foreground} />}
       {onDismiss && (
         <IconButton

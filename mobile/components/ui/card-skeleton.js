@@ -6,12 +6,14 @@ import Divider from './divider';
 import Skeleton from './skeleton';
 import { RADII, SPACING } from '../../constants/theme';
 
-const CardSkeleton = ({ count = 3 }) => {
+const CARD_COUNT = 3;
+
+const CardSkeleton = () => {
   const { t } = useTranslation();
 
   return (
     <View accessible role="progressbar" aria-label={t('ui.loading')} style={styles.list}>
-      {Array.from({ length: count }, (_, index) => (
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index}>
           <View style={styles.row}>
             <Skeleton width={56} height={56} radius={RADII.full} />

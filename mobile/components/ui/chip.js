@@ -15,7 +15,6 @@ const Chip = ({
   service,
   trailingIcon,
   selected = false,
-  disabled,
   style,
   ...pressableProps
 }) => {
@@ -26,14 +25,12 @@ const Chip = ({
     <Pressable
       aria-label={label}
       aria-selected={selected}
-      disabled={disabled}
       hitSlop={(SIZES.touchTarget - CHIP_HEIGHT) / 2}
       style={[
         styles.chip,
         selected
           ? { backgroundColor: colors.primary, borderColor: colors.primary }
           : { backgroundColor: colors.surface, borderColor: colors.neutralBorder },
-        disabled && styles.disabled,
         style,
       ]}
       {...pressableProps}
@@ -64,7 +61,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   label: { flexShrink: 1 },
-  disabled: { opacity: 0.5 },
 });
 
 export default Chip;

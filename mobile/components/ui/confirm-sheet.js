@@ -22,7 +22,6 @@ const ConfirmSheet = ({
   onConfirm,
   destructive = false,
   pending = false,
-  disabled = false,
   requiresNetwork = false,
   error,
   children,
@@ -44,7 +43,7 @@ const ConfirmSheet = ({
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
             loading={pending}
-            disabled={disabled || isNetworkMissing}
+            disabled={isNetworkMissing}
             onPress={() => onConfirm()}
           />
           <Button
@@ -79,7 +78,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.sm,
-    paddingTop: SPACING.md,
   },
 });
 

@@ -5,6 +5,8 @@ import { RADII } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
 const MAX_DISPLAYED_COUNT = 99;
+// A larger badge would cover the tab icon under it.
+const MAX_FONT_SCALE = 1.2;
 
 const CountBadge = ({ count, style }) => {
   const { colors } = useTheme();
@@ -12,7 +14,13 @@ const CountBadge = ({ count, style }) => {
 
   return (
     <View style={[styles.badge, { backgroundColor: colors.danger }, style]}>
-      <Text variant="caption" weight="bold" color="onDanger" numberOfLines={1}>
+      <Text
+        variant="caption"
+        weight="bold"
+        color="onDanger"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

@@ -1,14 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import AlertRegion from './alert-region';
 import IconLabel from './icon-label';
 import Text from './text';
 
 const FieldMessage = ({ error, hint }) => {
   if (error) {
     return (
-      <View accessible role="alert" aria-live="polite" style={styles.message}>
+      <AlertRegion message={error} style={styles.message}>
         <IconLabel icon="alert-circle" label={error} color="dangerText" />
-      </View>
+      </AlertRegion>
     );
   }
 

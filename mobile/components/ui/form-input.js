@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 
 import Input from './input';
 
-const FormInput = ({ control, name, rules, formatValue = (text) => text, ...inputProps }) => {
+const FormInput = ({ control, name, rules, ...inputProps }) => {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -13,7 +13,7 @@ const FormInput = ({ control, name, rules, formatValue = (text) => text, ...inpu
       ref={ref}
       value={value}
       error={error?.message}
-      onChangeText={(text) => onChange(formatValue(text))}
+      onChangeText={onChange}
       onBlur={onBlur}
       {...inputProps}
     />

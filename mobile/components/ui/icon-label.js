@@ -5,7 +5,7 @@ import Text from './text';
 
 const IconLabel = ({ icon, label, color = 'textSecondary', style }) => (
   <View style={[styles.row, style]}>
-    <Icon name={icon} size={16} color={color} style={styles.icon} />
+    <Icon name={icon} size={16} color={color} allowFontScaling style={styles.icon} />
     <Text variant="secondary" color={color} style={styles.label}>
       {label}
     </Text>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import Accessory from './accessory';
 import { detectScript } from './detect-script';
@@ -30,13 +30,11 @@ const Input = ({
   hint,
   error,
   invalid = Boolean(error),
-  prefix,
   suffix,
   characterLimit,
   value,
   placeholder,
   multiline = false,
-  onFocus,
   onBlur,
   style,
   inputStyle,
@@ -47,11 +45,6 @@ const Input = ({
   const text = value ?? '';
   const fontFamily = FONT_FAMILIES[detectScript(text || placeholder)].regular;
 
-  const handleFocus = (event) => {
-    setIsFocused(true);
-    onFocus?.(event);
-  };
-
   const handleBlur = (event) => {
     setIsFocused(false);
     onBlur?.(event);
@@ -61,15 +54,16 @@ const Input = ({
     <View style={[styles.field, style]}>
       {label && <Text variant="label">{label}</Text>}
       <View style={[styles.box, getFieldStyle(colors, { isFocused, isInvalid: invalid })]}>
-        <Accessory content={prefix} />
         <TextInput
           aria-label={label}
           value={text}
           placeholder={placeholder}
           placeholderTextColor={colors.textTertiary}
           cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          selectionColor={Platform.select({ ios: colors.primary, android: colors.primaryBorder })}
           multiline={multiline}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[
             styles.input,
@@ -104,7 +98,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: SPACING.md,
   },
-  multiline: { minHeight: 116, textAlignVertical: 'top' },
+  multiline: { lineHeight: TYPOGRAPHY.body.lineHeight, minHeight: 116, textAlignVertical: 'top' },
   messageRow: { flexDirection: 'row', gap: SPACING.md },
   counter: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -12,7 +12,6 @@ const ListRow = ({
   icon,
   tone = 'neutral',
   leading,
-  value,
   trailing,
   destructive = false,
   style,
@@ -34,11 +33,6 @@ const ListRow = ({
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </View>
-      {value ? (
-        <Text variant="secondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {hasChevron ? <Icon name="chevron-forward" size={18} color="textTertiary" /> : trailing}
     </Container>
   );
@@ -53,7 +47,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   labels: { flex: 1 },
-  value: { maxWidth: '40%' },
   disabled: { opacity: 0.5 },
 });
 

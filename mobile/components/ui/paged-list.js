@@ -5,7 +5,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Button from './button';
 import QueryRefreshControl from './query-refresh-control';
 import QueryState, { isUnavailable } from './query-state';
+import ScrollEdge from './scroll-edge';
 import Text from './text';
+import { useScrollOverflow } from './use-scroll-overflow';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
@@ -20,7 +22,7 @@ const NextPageStatus = ({ query }) => {
   if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator
-        aria-label={t('ui.loading')}
+        accessibilityLabel={t('ui.loading')}
         color={colors.primary}
         style={styles.status}
       />
@@ -44,34 +46,35 @@ const NextPageStatus = ({ query }) => {
 };
 
 /** `query` is a result of usePagedQuery, whose `data` is the array of all loaded items. */
-const PagedList = ({ query, emptyState, skeleton, header, footer, ...listProps }) => {
+const PagedList = ({ query, emptyState, header, footer, ...listProps }) => {
+  const { overflowsTop, scrollProps } = useScrollOverflow();
   // fetchNextPage would cancel a running refetch and leave the earlier pages stale.
   const canFetchNextPage = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
 
   return (
-    <FlashList
-      data={isUnavailable(query) ? [] : (query.data ?? [])}
-      keyExtractor={getItemId}
-      ItemSeparatorComponent={ItemSeparator}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={
-        <QueryState query={query} skeleton={skeleton}>
-          {() => emptyState}
-        </QueryState>
-      }
-      ListFooterComponent={
-        <>
-          <NextPageStatus query={query} />
-          {footer}
-        </>
-      }
-      refreshControl={<QueryRefreshControl query={query} />}
-      onEndReached={canFetchNextPage ? () => query.fetchNextPage() : undefined}
-      // FlashList's default would insert a new first item above the viewport, where nobody sees it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      {...listProps}
-    />
+    <>
+      {overflowsTop && <ScrollEdge />}
+      <FlashList
+        data={isUnavailable(query) ? [] : (query.data ?? [])}
+        keyExtractor={getItemId}
+        ItemSeparatorComponent={ItemSeparator}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={<QueryState query={query}>{() => emptyState}</QueryState>}
+        ListFooterComponent={
+          <>
+            <NextPageStatus query={query} />
+            {footer}
+          </>
+        }
+        refreshControl={<QueryRefreshControl query={query} />}
+        onScroll={scrollProps.onScroll}
+        onEndReached={canFetchNextPage ? () => query.fetchNextPage() : undefined}
+        // FlashList's default would insert a new first item above the viewport, where nobody sees it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
+    </>
   );
 };
 

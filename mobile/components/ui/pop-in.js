@@ -1,9 +1,7 @@
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-const PopIn = ({ style, children }) => (
-  <Animated.View entering={ZoomIn.springify()} style={style}>
-    {children}
-  </Animated.View>
+const PopIn = ({ children }) => (
+  <Animated.View entering={ZoomIn.springify()}>{children}</Animated.View>
 );
 
 export default PopIn;

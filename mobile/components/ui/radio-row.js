@@ -1,13 +1,13 @@
 import ListRow from './list-row';
 import SelectionMark from './selection-mark';
 
-const RadioRow = ({ role = 'radio', selected, ...rowProps }) => (
+const RadioRow = ({ selected, ...rowProps }) => (
   <ListRow
-    role={role}
+    role="radio"
     aria-label={rowProps.title}
     accessibilityHint={rowProps.subtitle}
     aria-checked={selected}
-    trailing={<SelectionMark selected={selected} square={role === 'checkbox'} />}
+    trailing={<SelectionMark selected={selected} />}
     {...rowProps}
   />
 );

@@ -8,7 +8,9 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import ScrollEdge from './scroll-edge';
 import StatusArea from './status-area';
+import { useScrollOverflow } from './use-scroll-overflow';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
@@ -28,8 +30,10 @@ const Screen = ({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { overflowsTop, overflowsBottom, scrollProps } = useScrollOverflow(onScroll);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const hasFooterBorder = background !== 'surface' || overflowsBottom;
 
   const rootStyle = [styles.fill, { backgroundColor: colors[background] }];
   const bodyStyle = [
@@ -42,7 +46,7 @@ const Screen = ({
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       style={[
         styles.footer,
-        background !== 'surface' && { borderTopColor: colors.border, borderTopWidth: 1 },
+        { borderTopColor: hasFooterBorder ? colors.border : colors.surface },
         { backgroundColor: colors.surface, paddingBottom: bottomInset + SPACING.md },
       ]}
     >
@@ -69,12 +73,13 @@ const Screen = ({
     <View style={rootStyle}>
       <StatusArea color={topColor} />
       {header}
+      {overflowsTop && topColor !== 'cover' && <ScrollEdge />}
       <KeyboardAwareScrollView
+        {...scrollProps}
         ref={scrollRef}
         bottomOffset={footerHeight + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        onScroll={onScroll}
         style={styles.fill}
         contentContainerStyle={styles.grow}
       >
@@ -89,7 +94,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   padded: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footer: {
+    borderTopWidth: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
 });
 
 export default Screen;

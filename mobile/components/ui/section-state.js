@@ -1,30 +1,36 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import ListRow from './list-row';
+import EmptyState from './empty-state';
 import Skeleton from './skeleton';
 import { RADII, SPACING } from '../../constants/theme';
 
-/** Says in one row why `query` has no data, for a section whose screen has other content. */
+/** Says why `query` has no data, for a section whose screen has other content. */
 const SectionState = ({ query }) => {
   const { t } = useTranslation();
 
   if (query.isPaused) {
     return (
-      <ListRow
-        icon="cloud-offline"
+      <EmptyState
+        compact
+        illustration="offline"
         title={t('ui.offline.title')}
-        subtitle={t('ui.offline.message')}
+        message={t('ui.offline.message')}
       />
     );
   }
   if (query.isError) {
     return (
-      <ListRow
-        icon="refresh"
+      <EmptyState
+        compact
+        illustration="error"
         title={t('ui.error.title')}
-        subtitle={t('ui.retry')}
-        onPress={() => query.refetch()}
+        action={{
+          label: t('ui.retry'),
+          icon: 'refresh',
+          variant: 'tint',
+          onPress: () => query.refetch(),
+        }}
       />
     );
   }

@@ -5,6 +5,7 @@ import Pressable from './pressable';
 import Text from './text';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
+import { playSelectionHaptic } from '../../utils/haptics';
 
 const Segment = ({ label, count, isSelected, onPress }) => {
   const { colors } = useTheme();
@@ -36,6 +37,11 @@ const Segment = ({ label, count, isSelected, onPress }) => {
 const SegmentedControl = ({ options, value, onChange }) => {
   const { colors } = useTheme();
 
+  const selectOption = (option) => {
+    playSelectionHaptic();
+    onChange(option.value);
+  };
+
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.track }]}>
       {options.map((option) => (
@@ -44,7 +50,7 @@ const SegmentedControl = ({ options, value, onChange }) => {
           label={option.label}
           count={option.count}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onPress={() => selectOption(option)}
         />
       ))}
     </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import RadioRow from './radio-row';
 import Sheet from './sheet';
 import { SIZES } from '../../constants/theme';
+import { playSelectionHaptic } from '../../utils/haptics';
 
 // Keeps the preceding options visible above the selected one.
 const SELECTED_ROW_OFFSET = 2.5 * SIZES.control;
@@ -18,6 +19,7 @@ const SelectSheet = ({ visible, onClose, title, options, value, onChange }) => {
     });
 
   const selectOption = (option) => {
+    playSelectionHaptic();
     onChange(option.value);
     onClose();
   };

@@ -4,14 +4,13 @@ import Icon from './icon';
 import { RADII } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
-const SelectionMark = ({ selected, square = false }) => {
+const SelectionMark = ({ selected }) => {
   const { colors } = useTheme();
 
   return (
     <View
       style={[
         styles.mark,
-        square && styles.square,
         selected
           ? { backgroundColor: colors.primary }
           : { borderColor: colors.textTertiary, borderWidth: 1.5 },
@@ -30,7 +29,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 22,
   },
-  square: { borderRadius: 6 },
 });
 
 export default SelectionMark;

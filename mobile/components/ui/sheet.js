@@ -1,5 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   Pressable,
@@ -12,10 +12,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import IconButton from './icon-button';
 import Overlay from './overlay';
-import Text from './text';
+import ScrollEdge from './scroll-edge';
+import SheetHeader from './sheet-header';
 import { useAnimatedNumber } from './use-animated-number';
+import { useDragToClose } from './use-drag-to-close';
+import { useScrollOverflow } from './use-scroll-overflow';
 import { DURATIONS_MS, RADII, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
@@ -25,14 +27,15 @@ const TRANSITION_MS = DURATIONS_MS.medium;
 export const SheetsHiddenContext = createContext(false);
 
 const SheetPanel = ({ visible, onClose, title, footer, scrollRef, children }) => {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const { overflowsTop, overflowsBottom, scrollProps } = useScrollOverflow();
+  const { dragDistance, dragProps } = useDragToClose(onClose);
   const progress = useAnimatedNumber(visible ? 1 : 0, { duration: TRANSITION_MS, initialValue: 0 });
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * windowHeight }],
+    transform: [{ translateY: (1 - progress.get()) * windowHeight + dragDistance.get() }],
   }));
   const closeSheet = () => onClose();
 
@@ -60,20 +63,10 @@ const SheetPanel = ({ visible, onClose, title, footer, scrollRef, children }) =>
             slideStyle,
           ]}
         >
-          {title && (
-            <View style={styles.titleRow}>
-              <Text role="heading" variant="subtitle" style={styles.fill}>
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                label={t('ui.close')}
-                color="textSecondary"
-                onPress={closeSheet}
-              />
-            </View>
-          )}
+          <SheetHeader title={title} onClose={closeSheet} {...dragProps} />
+          {overflowsTop && <ScrollEdge />}
           <ScrollView
+            {...scrollProps}
             ref={scrollRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
@@ -81,6 +74,7 @@ const SheetPanel = ({ visible, onClose, title, footer, scrollRef, children }) =>
           >
             {children}
           </ScrollView>
+          {overflowsBottom && <ScrollEdge />}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -90,7 +84,9 @@ const SheetPanel = ({ visible, onClose, title, footer, scrollRef, children }) =>
 
 /** Keeps the panel mounted from the time it opens until its closing transition ends. */
 const Sheet = ({ visible, ...panelProps }) => {
-  const isHidden = useContext(SheetsHiddenContext);
+  // A notification can open another screen while a sheet is open.
+  const isFocused = useIsFocused();
+  const isHidden = useContext(SheetsHiddenContext) || !isFocused;
   const [isMounted, setIsMounted] = useState(false);
   if (visible && !isMounted) setIsMounted(true);
 
@@ -109,7 +105,6 @@ const Sheet = ({ visible, ...panelProps }) => {
 };
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   scrim: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   closing: { pointerEvents: 'none' },
@@ -117,13 +112,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.xl,
     borderTopRightRadius: RADII.xl,
     flexShrink: 1,
-    paddingTop: SPACING.md,
-  },
-  titleRow: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },

@@ -7,6 +7,8 @@ import { TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
 const ETHIOPIC_LINE_HEIGHT_RATIO = 1.45;
+// Above these scales, a long Afaan Oromoo word is wider than a small screen.
+const MAX_FONT_SCALES = { display: 1.15, title: 1.3, subtitle: 1.5, heading: 1.7 };
 
 const ParentTypographyContext = createContext(TYPOGRAPHY.body);
 
@@ -30,6 +32,7 @@ const Text = ({ variant, color, weight, align, style, children, ...textProps }) 
   return (
     <ParentTypographyContext value={typography}>
       <NativeText
+        maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
         style={[
           getMetrics(typography, script),
           {

@@ -10,8 +10,8 @@ import { formatIdNumber, isAliasNumber, isValidIdNumber } from '../../utils/id-n
 import FieldMessage from '../ui/field-message';
 import Icon from '../ui/icon';
 import Input from '../ui/input';
-import Pressable from '../ui/pressable';
-import Text from '../ui/text';
+import TextLink from '../ui/text-link';
+import WrappingRow from '../ui/wrapping-row';
 
 /** Binds the form field `idNumber`, whose value is grouped with spaces. */
 const IdNumberField = ({ control }) => {
@@ -43,14 +43,14 @@ const IdNumberField = ({ control }) => {
         suffix={isComplete && <Icon name="checkmark-circle" size={22} color="primary" />}
         inputStyle={styles.digits}
       />
-      <View style={styles.messages}>
+      <WrappingRow>
         <FieldMessage error={error} hint={t('verification.idNumber.hint')} />
-        <Pressable hitSlop={SPACING.md} onPress={() => setIsHelpVisible(true)} style={styles.link}>
-          <Text variant="label" color="primaryText">
-            {t('verification.idNumber.help.title')}
-          </Text>
-        </Pressable>
-      </View>
+        <TextLink
+          variant="secondary"
+          label={t('verification.idNumber.help.title')}
+          onPress={() => setIsHelpVisible(true)}
+        />
+      </WrappingRow>
       <IdNumberSheet visible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />
     </View>
   );
@@ -63,8 +63,6 @@ const styles = StyleSheet.create({
     fontSize: TYPOGRAPHY.heading.fontSize,
     letterSpacing: 1.2,
   },
-  messages: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  link: { flexShrink: 1, minHeight: SPACING.xl },
 });
 
 export default IdNumberField;

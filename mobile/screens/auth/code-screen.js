@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import AuthHeading from '../../components/auth/auth-heading';
 import ResendCode from '../../components/auth/resend-code';
@@ -8,33 +7,31 @@ import Banner from '../../components/ui/banner';
 import Button from '../../components/ui/button';
 import CodeInput, { CODE_LENGTH } from '../../components/ui/code-input';
 import Header from '../../components/ui/header';
-import Pressable from '../../components/ui/pressable';
 import Screen from '../../components/ui/screen';
 import Text from '../../components/ui/text';
-import { SPACING } from '../../constants/theme';
+import TextLink from '../../components/ui/text-link';
+import WrappingRow from '../../components/ui/wrapping-row';
 import { useVerifyCode } from '../../hooks/use-auth';
 import { getErrorMessage } from '../../utils/error-message';
 import { playErrorHaptic } from '../../utils/haptics';
 import { formatPhoneNumber } from '../../utils/phone-number';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const CodeDestination = ({ phone, onChange }) => {
   const { t } = useTranslation();
 
   return (
-    <View style={styles.destination}>
+    <WrappingRow>
       <Trans
         parent={Text}
         color="textSecondary"
         i18nKey="auth.code.sentTo"
-        values={{ phone: formatPhoneNumber(phone) }}
+        values={{ phone: formatPhoneNumber(phone).replaceAll(' ', NO_BREAK_SPACE) }}
         components={{ bold: <Text color="text" weight="semibold" /> }}
       />
-      <Pressable hitSlop={SPACING.md} onPress={onChange} style={styles.changeLink}>
-        <Text color="primaryText" weight="semibold">
-          {t('auth.code.changePhone')}
-        </Text>
-      </Pressable>
-    </View>
+      <TextLink label={t('auth.code.changePhone')} onPress={onChange} />
+    </WrappingRow>
   );
 };
 
@@ -92,10 +89,5 @@ const CodeScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  destination: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  changeLink: { minHeight: SPACING.xl },
-});
 
 export default CodeScreen;

@@ -6,11 +6,11 @@ import AuthHeading from '../../components/auth/auth-heading';
 import ErrorNotice from '../../components/system/error-notice';
 import Button from '../../components/ui/button';
 import ConfirmSheet from '../../components/ui/confirm-sheet';
-import FormInput from '../../components/ui/form-input';
 import Header from '../../components/ui/header';
 import Screen from '../../components/ui/screen';
+import IdNumberField from '../../components/verification/id-number-field';
 import { useVerifyCode } from '../../hooks/use-auth';
-import { formatIdNumber, isValidIdNumber, normalizeIdNumber } from '../../utils/id-number';
+import { normalizeIdNumber } from '../../utils/id-number';
 
 /** Operators resell idle numbers, so an idle account needs its ID number as well as the code. */
 const ConfirmAccountScreen = ({ navigation, route }) => {
@@ -43,18 +43,7 @@ const ConfirmAccountScreen = ({ navigation, route }) => {
         title={t('auth.confirmAccount.title')}
         message={t('auth.confirmAccount.message')}
       />
-      <FormInput
-        control={control}
-        name="idNumber"
-        rules={{ validate: (text) => isValidIdNumber(text) || t('errors.invalid_id_number') }}
-        formatValue={formatIdNumber}
-        label={t('auth.confirmAccount.label')}
-        hint={t('auth.confirmAccount.hint')}
-        placeholder="0000 0000 0000"
-        inputMode="numeric"
-        autoComplete="off"
-        onSubmitEditing={submitIdNumber}
-      />
+      <IdNumberField control={control} />
       <ErrorNotice error={confirmAccount.error} />
       <Button
         variant="secondary"

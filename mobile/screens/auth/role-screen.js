@@ -12,6 +12,7 @@ import Screen from '../../components/ui/screen';
 import Text from '../../components/ui/text';
 import { SPACING } from '../../constants/theme';
 import { useCreateUser } from '../../hooks/use-auth';
+import { useStepBack } from '../../hooks/use-step-back';
 import { endSession } from '../../services/session-service';
 import { playSelectionHaptic } from '../../utils/haptics';
 
@@ -29,6 +30,9 @@ const RoleScreen = () => {
   const [selectedRole, setSelectedRole] = useState(null);
   const createUser = useCreateUser();
 
+  const returnToSignIn = () => endSession();
+  useStepBack(returnToSignIn);
+
   const selectRole = (role) => {
     playSelectionHaptic();
     setSelectedRole(role);
@@ -38,7 +42,7 @@ const RoleScreen = () => {
     <Screen
       scrollable
       background="surface"
-      header={<Header onBack={() => endSession()} />}
+      header={<Header onBack={returnToSignIn} />}
       footer={
         <>
           <ErrorNotice error={createUser.error} />

@@ -4,31 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import AuthHeading from '../../components/auth/auth-heading';
 import PhoneField from '../../components/auth/phone-field';
+import SignInHeader from '../../components/auth/sign-in-header';
 import ErrorNotice from '../../components/system/error-notice';
 import Banner from '../../components/ui/banner';
 import Button from '../../components/ui/button';
-import Chip from '../../components/ui/chip';
-import Header from '../../components/ui/header';
 import Screen from '../../components/ui/screen';
-import { LANGUAGES } from '../../constants/languages';
 import { SPACING } from '../../constants/theme';
 import { useRequestCode } from '../../hooks/use-auth';
 import { normalizePhoneNumber } from '../../utils/phone-number';
-
-const LanguageChip = ({ onPress }) => {
-  const { t, i18n } = useTranslation();
-
-  return (
-    <Chip
-      icon="language"
-      label={LANGUAGES.find(({ code }) => code === i18n.language).name}
-      trailingIcon="chevron-down"
-      accessibilityHint={t('auth.language.title')}
-      onPress={onPress}
-      style={styles.languageChip}
-    />
-  );
-};
 
 const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -48,7 +31,9 @@ const SignInScreen = ({ navigation }) => {
     <Screen
       scrollable
       background="surface"
-      header={<Header right={<LanguageChip onPress={() => navigation.navigate('Language')} />} />}
+      topColor="cover"
+      header={<SignInHeader onChangeLanguage={() => navigation.navigate('Language')} />}
+      contentStyle={styles.content}
       footer={
         <Button
           label={t('auth.signIn.submit')}
@@ -57,7 +42,7 @@ const SignInScreen = ({ navigation }) => {
         />
       }
     >
-      <AuthHeading icon="call" title={t('auth.signIn.title')} message={t('auth.signIn.message')} />
+      <AuthHeading title={t('auth.signIn.title')} message={t('auth.signIn.message')} />
       <PhoneField
         control={control}
         name="phone"
@@ -84,7 +69,7 @@ const SignInScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  languageChip: { marginRight: SPACING.md },
+  content: { paddingTop: SPACING.lg },
   safetyLink: { marginBottom: -SPACING.lg, marginTop: 'auto' },
 });
 

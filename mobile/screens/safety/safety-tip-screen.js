@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import HelpLineRow from '../../components/safety/help-line-row';
 import Button from '../../components/ui/button';
 import Card from '../../components/ui/card';
-import EmptyState from '../../components/ui/empty-state';
 import FactRow from '../../components/ui/fact-row';
 import Header from '../../components/ui/header';
+import PageIntro from '../../components/ui/page-intro';
 import Screen from '../../components/ui/screen';
 import StepIndicator from '../../components/ui/step-indicator';
 import { SAFETY_TIPS, TIP_IDS_BY_ROLE } from '../../constants/safety-tips';
@@ -41,7 +41,7 @@ const SafetyTipScreen = ({ navigation, route }) => {
   // The key resets the scroll offset for the next tip.
   return (
     <Screen key={tipId} scrollable background="surface" header={header} footer={footer}>
-      <EmptyState
+      <PageIntro
         large
         illustration={illustration}
         title={t(`safety.tips.${tipId}.title`)}
@@ -62,7 +62,7 @@ const SafetyTipScreen = ({ navigation, route }) => {
             <HelpLineRow helpLineId={helpLineId} />
           </Card>
         )}
-      </EmptyState>
+      </PageIntro>
     </Screen>
   );
 };

@@ -24,10 +24,13 @@ it('sends the digits of a pasted ID number with the code', async () => {
   ]);
 });
 
-it.each(['1234', '1234 5678 9012 3456'])('refuses %s without using an attempt', async (text) => {
+it.each([
+  ['1234', /Enter the 12-digit number/],
+  ['1234 5678 9012 3456', /16-digit number from the front/],
+])('refuses %s without using an attempt', async (text, expected) => {
   await submitIdNumber(text);
 
-  expect(await screen.findByText(/Enter the 12-digit number/)).toBeOnTheScreen();
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
   expect(mockApi.history.post).toEqual([]);
 });
 

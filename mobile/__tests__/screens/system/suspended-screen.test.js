@@ -18,7 +18,7 @@ it('shows the support contact', async () => {
 it('copies the support contact', async () => {
   const { user, platform } = await renderScreen(SuspendedScreen, { me: null });
 
-  await user.press(await findButton('Copy'));
+  await user.press(await findButton(/Wabi support/));
 
   expect(platform.system.copyText).toHaveBeenCalledWith('support@wabi.example');
 });

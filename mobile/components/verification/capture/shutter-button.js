@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../hooks/use-theme';
+import { playSelectionHaptic } from '../../../utils/haptics';
 import Pressable from '../../ui/pressable';
 
 const ShutterButton = ({ label, loading, onPress }) => {
@@ -12,6 +13,7 @@ const ShutterButton = ({ label, loading, onPress }) => {
       aria-label={label}
       aria-busy={loading}
       disabled={loading}
+      onPressIn={playSelectionHaptic}
       onPress={onPress}
       style={[styles.ring, { borderColor: colors.text }]}
     >

@@ -19,7 +19,7 @@ import OutageNotice from '../outage-notice';
 
 const formatDestination = (maskedPhone, t) =>
   maskedPhone
-    ? t('verification.issuerCode.sentTo', { phone: maskedPhone.replaceAll('X', '•') })
+    ? t('verification.issuerCode.sentTo', { phone: maskedPhone.replace(/X+/g, '••••') })
     : t('verification.issuerCode.sent');
 
 const IssuerCode = ({ status, idNumber, onStartAttempt }) => {
