@@ -1,8 +1,29 @@
+import { randomUUID } from 'node:crypto';
+
+import { createReports } from '../support/account';
 import { fillPost, getMatchCards, openPostMenu } from '../support/post-steps';
 import { pressButton } from '../support/profile-steps';
 import { expect, test } from '../support/screenshot-fixtures';
 
 const EMPTY_PAGE = { json: { items: [], nextCursor: null } };
+const DEMO_PHONE_PREFIXES = ['+251911000', '+251922000'];
+const BOLE = { lat: 8.98, lng: 38.84 };
+
+/** Leaves only the demo people in the lists of `user`, because other tests' users all look alike. */
+const blockTestUsers = (sql, user) =>
+  sql(
+    `INSERT INTO blocks (blocker_id, blocked_id)
+     SELECT $1, id FROM users WHERE id <> $1 AND left(phone, 10) <> ALL($2)`,
+    [user.id, DEMO_PHONE_PREFIXES],
+  );
+
+const openHelperHome = async ({ api, sql, openApp }) => {
+  const helper = await api.createHelper({ ...BOLE, services: ['cooking', 'childcare', 'laundry'] });
+  await blockTestUsers(sql, helper);
+  const page = await openApp(helper);
+  await expect(getMatchCards(page).first()).toBeVisible();
+  return page;
+};
 
 test('a first post', async ({ api, openApp, capture, t }) => {
   const page = await openApp(await api.createFamily({ isVerified: false }));
@@ -13,23 +34,26 @@ test('a first post', async ({ api, openApp, capture, t }) => {
   await pressButton(page, t('posts.editor.submit'));
   await capture(page, 'editor-02-errors');
   await fillPost(page, t);
-  await capture(page, 'editor-04-budget');
-  await page.getByText(t('posts.editor.services')).scrollIntoViewIfNeeded();
-  await capture(page, 'editor-03-filled');
-  await page.getByPlaceholder(t('posts.editor.notesPlaceholder')).scrollIntoViewIfNeeded();
-  await capture(page, 'editor-05-notes');
+  await capture(page, 'editor-03-filled', page.getByText(t('posts.editor.services')));
+  await capture(page, 'editor-04-budget', page.getByLabel(t('profile.amount.max')));
+  await capture(page, 'editor-05-notes', page.getByPlaceholder(t('posts.editor.notesPlaceholder')));
 
   await page.context().setOffline(true);
   await capture(page, 'editor-06-offline');
+
+  await page.context().setOffline(false);
+  await pressButton(page, t('ui.close'));
+  await capture(page, 'editor-07-unsaved-changes');
 });
 
-test("a family's Home", async ({ api, openApp, capture, t }) => {
-  const family = await api.createFamily({ lat: 8.98, lng: 38.84 });
+test("a family's Home", async ({ api, sql, openApp, capture, t }) => {
+  const family = await api.createFamily(BOLE);
   const closedPost = await api.createPost(family, { services: ['eldercare'], liveIn: true });
   await api.call(family, 'POST', `/posts/${closedPost.id}/close`);
   const pausedPost = await api.createPost(family, { services: ['cleaning', 'laundry'] });
   await api.call(family, 'POST', `/posts/${pausedPost.id}/pause`);
-  await api.createPost(family, { lat: 8.98, lng: 38.84 });
+  await api.createPost(family, BOLE);
+  await blockTestUsers(sql, family);
   const page = await openApp(family);
   await expect(getMatchCards(page).first()).toBeVisible();
   await capture(page, 'family-01-matches');
@@ -61,9 +85,8 @@ test('no matching helper', async ({ api, openApp, capture, t }) => {
   await capture(page, 'family-07-no-matches');
 });
 
-test("a helper's Home", async ({ api, openApp, capture, t }) => {
-  const page = await openApp(await api.createHelper({ lat: 9.04, lng: 38.85 }));
-  await expect(getMatchCards(page).first()).toBeVisible();
+test("a helper's Home", async ({ api, sql, openApp, capture, t }) => {
+  const page = await openHelperHome({ api, sql, openApp });
   await capture(page, 'helper-01-jobs');
 
   await page.context().setOffline(true);
@@ -91,13 +114,54 @@ test("a helper's Home", async ({ api, openApp, capture, t }) => {
   await capture(page, 'helper-08-no-jobs');
 });
 
-test('post detail', async ({ api, openApp, capture, t }) => {
-  const page = await openApp(await api.createHelper({ lat: 9.04, lng: 38.85 }));
-  await getMatchCards(page).first().click();
-  const scheduleHeading = page.getByRole('heading', { name: t('posts.detail.schedule') });
-  await expect(scheduleHeading).toBeVisible();
-  await capture(page, 'post-01-detail');
+test('next page', async ({ api, sql, openApp, capture, t }) => {
+  const page = await openHelperHome({ api, sql, openApp });
+  const nextPageUrl = '**/posts?cursor=*';
+  const pendingRoutes = [];
+  await page.route(nextPageUrl, (route) => pendingRoutes.push(route));
+  // The end of a page with one item is in view without scrolling.
+  await page.route('**/posts', async (route) => {
+    const response = await route.fetch();
+    const { items } = await response.json();
+    await route.fulfill({ response, json: { items: items.slice(0, 1), nextCursor: 'next' } });
+  });
+  await page.reload();
+  await expect.poll(() => pendingRoutes).toHaveLength(1);
+  await capture(page, 'helper-09-loading-more', page.getByRole('progressbar').first());
 
-  await scheduleHeading.scrollIntoViewIfNeeded();
-  await capture(page, 'post-02-hours');
+  await page.route(nextPageUrl, (route) => route.abort());
+  await pendingRoutes[0].abort();
+  const retryButton = page.getByRole('button', { name: t('ui.retry') });
+  await capture(page, 'helper-10-next-page-error', retryButton);
+});
+
+test('listings under review', async ({ api, sql, openApp, capture, t }) => {
+  const helper = await api.createHelper({ ...BOLE, services: ['eldercare'] });
+  await createReports(api, helper, 3);
+  await blockTestUsers(sql, helper);
+  const page = await openApp(helper);
+  await expect(getMatchCards(page).first()).toBeVisible();
+  await capture(page, 'helper-11-under-review');
+
+  await getMatchCards(page).first().click();
+  await expect(page.getByText(t('errors.listings_under_review'))).toBeVisible();
+  await capture(page, 'post-05-under-review');
+});
+
+test('post detail', async ({ api, sql, openApp, capture, t }) => {
+  const page = await openHelperHome({ api, sql, openApp });
+  await getMatchCards(page).first().click();
+  await expect(page.getByText(t('profile.match.title'))).toBeVisible();
+  await capture(page, 'post-01-detail');
+  await capture(page, 'post-02-match', page.getByRole('progressbar').last());
+
+  const pendingRoutes = [];
+  await page.route('**/posts/*', (route) => pendingRoutes.push(route));
+  await pressButton(page, t('ui.back'));
+  await getMatchCards(page).nth(1).click();
+  await capture(page, 'post-03-loading');
+
+  await pendingRoutes[0].continue({ url: `${process.env.E2E_API_URL}/posts/${randomUUID()}` });
+  await expect(page.getByText(t('ui.unavailable.title'))).toBeVisible();
+  await capture(page, 'post-04-unavailable');
 });

@@ -22,6 +22,7 @@ const openOnboarding = async ({ openApp, t }, user, query) => {
 const pickPhoto = async (page, t, source) => {
   await pressButton(page, t('profile.photo.add'));
   await pressButton(page, t(`profile.photo.${source}`));
+  await expect(page.getByText(t('profile.photo.change'))).toBeVisible();
 };
 
 const createReview = async ({ api, sql }, { author, subject, ...review }) => {
@@ -54,12 +55,11 @@ test('helper editor', async ({ api, openApp, capture, t }) => {
   await scrollToHeading(page, t('profile.editor.availability'));
   await capture(page, 'editor-05-exact-times');
   await page.getByRole('tab', { name: t('profile.schedule.grid') }).click();
-  await capture(page, 'editor-06-partial-cells');
+  await capture(page, 'editor-06-partial-cells', page.getByText(t('profile.schedule.partialHint')));
 
   await scrollToHeading(page, t('profile.editor.liveIn'));
   await capture(page, 'editor-07-terms');
-  await scrollToHeading(page, t('profile.editor.bio'));
-  await capture(page, 'editor-08-bio');
+  await capture(page, 'editor-08-bio', page.getByRole('switch'));
 
   await page.route('**/me/photo', (route) => route.abort());
   await pressButton(page, t('profile.editor.finish'));

@@ -13,6 +13,7 @@ import Banner from '../ui/banner';
 import Button from '../ui/button';
 import FieldMessage from '../ui/field-message';
 import IconLabel from '../ui/icon-label';
+import WrappingRow from '../ui/wrapping-row';
 
 /** Binds the form's `areaName`, `lat` and `lng`, which always change together. */
 const AreaField = ({ control }) => {
@@ -60,7 +61,7 @@ const AreaField = ({ control }) => {
           onSelect={({ name, ...coordinates }) => setArea({ areaName: name, coordinates })}
         />
         <FieldMessage error={fieldState.error?.message} />
-        <View style={styles.actions}>
+        <WrappingRow>
           <Button
             compact
             variant="tint"
@@ -80,7 +81,7 @@ const AreaField = ({ control }) => {
               style={styles.action}
             />
           )}
-        </View>
+        </WrappingRow>
       </View>
       {failure && (
         <Banner
@@ -102,7 +103,6 @@ const AreaField = ({ control }) => {
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexGrow: 1, flexShrink: 1 },
 });
 

@@ -11,11 +11,14 @@ import Sheet from '../ui/sheet';
 import Text from '../ui/text';
 import WrappingRow from '../ui/wrapping-row';
 
+// On Android, localeCompare creates a native collator for each comparison.
+const collator = new Intl.Collator();
+
 const AreaGroup = ({ title, areas, selectedName, onSelect }) => {
   const formatAreaName = useAreaName();
   const options = areas
     .map((area) => ({ area, label: formatAreaName(area.name) }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => collator.compare(a.label, b.label));
 
   return (
     <View style={styles.group}>

@@ -53,7 +53,7 @@ const TimeField = ({ label, value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  tile: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });
 
 export default TimeField;

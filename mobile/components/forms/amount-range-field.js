@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import FieldPair from './field-pair';
 import { SPACING } from '../../constants/theme';
 import { buildAmountRangeRules } from '../../utils/amount-rules';
 import { formatNumber, parseWholeNumber } from '../../utils/number';
@@ -27,7 +28,6 @@ const AmountInput = ({ label, controller: { field, fieldState } }) => {
       invalid={fieldState.invalid}
       onChangeText={onChange}
       onBlur={groupDigits}
-      style={styles.input}
     />
   );
 };
@@ -42,10 +42,10 @@ const AmountRangeField = ({ control, minName, maxName }) => {
 
   return (
     <View style={styles.field}>
-      <View style={styles.row}>
+      <FieldPair>
         <AmountInput label={t('profile.amount.min')} controller={minController} />
         <AmountInput label={t('profile.amount.max')} controller={maxController} />
-      </View>
+      </FieldPair>
       <FieldMessage error={error?.message} />
     </View>
   );
@@ -53,8 +53,6 @@ const AmountRangeField = ({ control, minName, maxName }) => {
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  row: { alignItems: 'flex-end', flexDirection: 'row', gap: SPACING.sm },
-  input: { flex: 1 },
 });
 
 export default AmountRangeField;

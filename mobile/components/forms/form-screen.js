@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -15,14 +15,18 @@ import ConfirmSheet from '../ui/confirm-sheet';
 import Screen from '../ui/screen';
 import Text from '../ui/text';
 
-/** `onSubmit` receives the valid values and returns a promise, whose result `onSaved` receives. */
-const FormScreen = ({ form, header, submitLabel, onSubmit, onSaved, children }) => {
+/**
+ * `onSubmit` receives the valid values and returns a promise, whose result `onSaved` receives.
+ * `ref.current.allowLeaving()` turns off the confirmation of unsaved changes.
+ */
+const FormScreen = ({ form, header, submitLabel, onSubmit, onSaved, ref, children }) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const { sheetProps, allowLeaving } = useUnsavedChanges(isDirty);
   const { scrollRef, sectionViews, scrollToError } = useScrollToError();
   const [submitError, setSubmitError] = useState(null);
+  useImperativeHandle(ref, () => ({ allowLeaving }));
 
   const showErrors = (errorsByField) => {
     playErrorHaptic();

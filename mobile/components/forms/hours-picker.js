@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import FieldPair from './field-pair';
 import { RADII, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useTheme } from '../../hooks/use-theme';
@@ -64,7 +65,7 @@ const HoursPicker = ({ value, onChange }) => {
           </View>
         ))}
       </View>
-      <View style={styles.times}>
+      <FieldPair>
         <TimeField
           label={t('profile.schedule.start')}
           value={value.start}
@@ -75,7 +76,7 @@ const HoursPicker = ({ value, onChange }) => {
           value={value.end}
           onChange={(end) => onChange({ ...value, end })}
         />
-      </View>
+      </FieldPair>
     </>
   );
 };
@@ -91,7 +92,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: 40,
   },
-  times: { flexDirection: 'row', gap: SPACING.sm },
 });
 
 export default HoursPicker;

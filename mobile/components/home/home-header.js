@@ -4,10 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { useMe } from '../../hooks/use-me';
 import UserAvatar from '../profile/user-avatar';
-import UnderReviewBanner from '../safety/under-review-banner';
 import Pressable from '../ui/pressable';
 import TabHeader from '../ui/tab-header';
-import VerificationBanner from '../verification/verification-banner';
 
 const HomeHeader = ({ title, children }) => {
   const { t } = useTranslation();
@@ -26,8 +24,6 @@ const HomeHeader = ({ title, children }) => {
 
   return (
     <TabHeader title={title} right={profileButton}>
-      <VerificationBanner />
-      <UnderReviewBanner />
       {children}
     </TabHeader>
   );

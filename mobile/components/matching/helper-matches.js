@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import HelperCard from './helper-card';
 import PostSelector from './post-selector';
 import { useHelperMatches } from '../../hooks/use-matches';
+import AccountNotices from '../home/account-notices';
 import Banner from '../ui/banner';
 import EmptyState from '../ui/empty-state';
 import PagedList from '../ui/paged-list';
@@ -19,6 +20,7 @@ const HelperMatches = ({ posts, selectedPost, onSelectPost }) => {
       query={query}
       header={
         <>
+          <AccountNotices />
           <PostSelector posts={posts} selectedPost={selectedPost} onSelect={onSelectPost} />
           {selectedPost.state === 'paused' && (
             <Banner tone="warning" icon="pause-circle" message={t('matching.pausedPost')} />

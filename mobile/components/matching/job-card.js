@@ -4,8 +4,8 @@ import MatchCard from './match-card';
 import MonthlyWage from './monthly-wage';
 import { listMismatches } from '../../utils/mismatches';
 import { formatPostTitle } from '../../utils/post-title';
+import PostPicture from '../posts/post-picture';
 import PostTerms from '../posts/post-terms';
-import IconTile from '../ui/icon-tile';
 import Pill from '../ui/pill';
 import RatingSummary from '../ui/rating-summary';
 import Text from '../ui/text';
@@ -21,7 +21,7 @@ const JobCard = ({ match: { post, family, score, distanceKm, scoreBreakdown }, o
 
   return (
     <MatchCard
-      picture={<IconTile service={post.services[0]} size={52} />}
+      picture={<PostPicture post={post} />}
       title={formatPostTitle(post, t)}
       details={
         <>

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { SERVICES } from '../../constants/services';
 import { SPACING } from '../../constants/theme';
@@ -10,9 +11,14 @@ import SelectSheet from '../ui/select-sheet';
 
 const MAX_KM_OPTIONS = [null, 2, 5, 10, 20, 30];
 
+/** The chips scroll in one row, because wrapped they would cover half of a small screen. */
 const JobFilters = ({ filters, onChange }) => {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const { width: windowWidth } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef(null);
+  const chipLayoutsRef = useRef(new Map());
   const [isDistanceSheetOpen, setIsDistanceSheetOpen] = useState(false);
 
   const formatMaxKm = (maxKm) =>
@@ -20,12 +26,23 @@ const JobFilters = ({ filters, onChange }) => {
       ? t('matching.filters.maxDistance', { distance: formatDistance(maxKm) })
       : t('matching.filters.anyDistance');
 
-  const toggleService = (service) =>
+  const scrollToChip = (service) => {
+    const layout = chipLayoutsRef.current.get(service);
+    if (!layout) return;
+
+    const offset = Math.max(0, layout.x + layout.width + SPACING.xxl - windowWidth);
+    scrollRef.current.scrollTo({ x: offset, animated: !isMotionReduced });
+  };
+
+  const toggleService = (service) => {
     onChange({ ...filters, service: filters.service === service ? null : service });
+    scrollToChip(service);
+  };
 
   return (
     <>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.scroller}
@@ -44,6 +61,7 @@ const JobFilters = ({ filters, onChange }) => {
             service={service}
             label={t(`services.${service}`)}
             selected={filters.service === service}
+            onLayout={(event) => chipLayoutsRef.current.set(service, event.nativeEvent.layout)}
             onPress={() => toggleService(service)}
           />
         ))}

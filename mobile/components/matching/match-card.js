@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import Card from '../ui/card';
@@ -7,22 +7,37 @@ import ScoreRing from '../ui/score-ring';
 import Text from '../ui/text';
 import WrappingRow from '../ui/wrapping-row';
 
+// In a narrower window, the badge does not fit between the picture and the score.
+const MIN_INLINE_DETAILS_WIDTH = 360;
+// These two keep the longest Afaan Oromoo word of a title on one line.
+const NARROW_RING_SIZE = 44;
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 /** The layout that a ranked helper and a ranked job share. */
-const MatchCard = ({ picture, title, details, score, footer, onPress, children }) => (
-  <Card onPress={onPress}>
-    <View style={styles.heading}>
-      {picture}
-      <View style={styles.labels}>
-        <Text weight="semibold">{title}</Text>
-        <WrappingRow>{details}</WrappingRow>
+const MatchCard = ({ picture, title, details, score, footer, onPress, children }) => {
+  const { width, fontScale } = useWindowDimensions();
+  const hasInlineDetails = width / fontScale >= MIN_INLINE_DETAILS_WIDTH;
+  const detailsRow = <WrappingRow>{details}</WrappingRow>;
+
+  return (
+    <Card onPress={onPress}>
+      <View style={styles.heading}>
+        {picture}
+        <View style={styles.labels}>
+          <Text weight="semibold" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+            {title}
+          </Text>
+          {hasInlineDetails && detailsRow}
+        </View>
+        <ScoreRing score={score} size={hasInlineDetails ? undefined : NARROW_RING_SIZE} />
       </View>
-      <ScoreRing score={score} />
-    </View>
-    {children}
-    <Divider />
-    <WrappingRow style={styles.footer}>{footer}</WrappingRow>
-  </Card>
-);
+      {!hasInlineDetails && detailsRow}
+      {children}
+      <Divider />
+      <WrappingRow style={styles.footer}>{footer}</WrappingRow>
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },

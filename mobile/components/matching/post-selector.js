@@ -13,12 +13,16 @@ import Text from '../ui/text';
 
 const PostSelector = ({ posts, selectedPost, onSelect }) => {
   const { t } = useTranslation();
-  const { formatSchedule, formatWageRange } = useFormatters();
+  const { clock, formatSchedule, formatWageRange, formatWeekdays } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedTitle = formatPostTitle(selectedPost, t);
+  // Hours on the Ethiopian clock would take two more lines above the list.
+  const selectedSchedule =
+    clock === 'ethiopian'
+      ? formatWeekdays(selectedPost.schedule.map(({ day }) => day))
+      : formatSchedule(selectedPost.schedule);
 
-  const describePost = (post) =>
-    `${formatSchedule(post.schedule)} · ${formatWageRange(post.budgetMin, post.budgetMax)}`;
+  const formatBudget = (post) => formatWageRange(post.budgetMin, post.budgetMax);
 
   return (
     <>
@@ -30,7 +34,7 @@ const PostSelector = ({ posts, selectedPost, onSelect }) => {
         <IconTile service={selectedPost.services[0]} />
         <View style={styles.labels}>
           <Text variant="label">{selectedTitle}</Text>
-          <Text variant="caption">{describePost(selectedPost)}</Text>
+          <Text variant="caption">{`${selectedSchedule} · ${formatBudget(selectedPost)}`}</Text>
         </View>
         <Icon name="chevron-down" size={18} color="textSecondary" />
       </Card>
@@ -40,7 +44,7 @@ const PostSelector = ({ posts, selectedPost, onSelect }) => {
         options={posts.map((post) => ({
           value: post.id,
           label: formatPostTitle(post, t),
-          subtitle: describePost(post),
+          subtitle: `${formatSchedule(post.schedule)}\n${formatBudget(post)}`,
         }))}
         value={selectedPost.id}
         onChange={onSelect}

@@ -14,10 +14,15 @@ const FamilyCard = ({ family, onPress }) => {
   const { t } = useTranslation();
 
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={styles.row}>
       <UserAvatar user={family} />
       <View style={styles.labels}>
-        <Text variant="heading">{family.displayName}</Text>
+        <View style={styles.row}>
+          <Text variant="heading" style={styles.name}>
+            {family.displayName}
+          </Text>
+          <Icon name="chevron-forward" size={18} color="textTertiary" />
+        </View>
         <WrappingRow>
           {family.isVerified && <VerifiedBadge />}
           <RatingSummary average={family.ratingAvg} count={family.ratingCount} />
@@ -26,14 +31,14 @@ const FamilyCard = ({ family, onPress }) => {
           {t('posts.detail.householdSize', { count: family.householdSize })}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="textTertiary" />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', flexDirection: 'row' },
+  row: { alignItems: 'center', flexDirection: 'row' },
   labels: { flex: 1, gap: SPACING.xs },
+  name: { flex: 1 },
 });
 
 export default FamilyCard;

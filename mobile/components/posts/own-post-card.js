@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import PostMenu from './post-menu';
+import PostPicture from './post-picture';
 import PostTerms from './post-terms';
 import { SPACING } from '../../constants/theme';
 import { formatPostTitle } from '../../utils/post-title';
@@ -10,7 +11,6 @@ import MonthlyWage from '../matching/monthly-wage';
 import Button from '../ui/button';
 import Card from '../ui/card';
 import IconButton from '../ui/icon-button';
-import IconTile from '../ui/icon-tile';
 import Pill from '../ui/pill';
 import Text from '../ui/text';
 
@@ -26,10 +26,10 @@ const OwnPostCard = ({ post, onShowMatches }) => {
 
   return (
     <Card>
-      <View style={styles.row}>
-        <IconTile service={post.services[0]} size={52} />
+      <View style={[styles.row, styles.heading]}>
+        <PostPicture post={post} />
         <View style={styles.labels}>
-          <Text variant="heading">{formatPostTitle(post, t)}</Text>
+          <Text weight="semibold">{formatPostTitle(post, t)}</Text>
           <Pill label={t(`posts.states.${post.state}`)} {...STATE_PILLS[post.state]} />
         </View>
         {/* FlashList reuses a card for another post; an open confirmation must not follow. */}
@@ -61,6 +61,7 @@ const OwnPostCard = ({ post, onShowMatches }) => {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
+  heading: { marginRight: -SPACING.md },
   labels: { alignItems: 'flex-start', flex: 1, gap: SPACING.xs },
   matchesButton: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import NoPosts from './no-posts';
 import OwnPostCard from './own-post-card';
+import AccountNotices from '../home/account-notices';
 import Button from '../ui/button';
 import PagedList from '../ui/paged-list';
 
@@ -14,9 +15,12 @@ const OwnPosts = ({ query, onShowMatches }) => {
     <PagedList
       query={query}
       header={
-        query.data?.length > 0 && (
-          <Button label={t('posts.create')} icon="add" onPress={() => navigate('PostEditor')} />
-        )
+        <>
+          <AccountNotices />
+          {query.data?.length > 0 && (
+            <Button label={t('posts.create')} icon="add" onPress={() => navigate('PostEditor')} />
+          )}
+        </>
       }
       renderItem={({ item: post }) => (
         <OwnPostCard post={post} onShowMatches={() => onShowMatches(post.id)} />

@@ -2,59 +2,49 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import FamilyCard from './family-card';
-import PostCover from './post-cover';
-import PostTerms from './post-terms';
-import { SERVICE_TONES } from '../../constants/services';
+import PostCover, { COVER_PICTURE_SIZE } from './post-cover';
+import PostFacts from './post-facts';
 import { useFormatters } from '../../hooks/use-formatters';
-import { getToday } from '../../utils/calendar';
+import { formatPostTitle } from '../../utils/post-title';
 import { countWeeklyHours } from '../../utils/schedule';
 import MatchBreakdown from '../matching/match-breakdown';
 import AvailabilitySummary from '../profile/availability-summary';
+import ServicePills from '../profile/service-pills';
 import Card from '../ui/card';
-import IconLabel from '../ui/icon-label';
-import Pill from '../ui/pill';
+import IconTile from '../ui/icon-tile';
 import Text from '../ui/text';
-import WrappingRow from '../ui/wrapping-row';
 
 const PostContent = ({ post }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { formatDate } = useFormatters();
-  const startLabel =
-    post.startDate > getToday()
-      ? t('posts.detail.startsOn', { date: formatDate(post.startDate) })
-      : t('posts.detail.startsNow');
+  const { formatMonthlyWage } = useFormatters();
 
   return (
     <>
-      <PostCover post={post} />
-      <Card>
-        <WrappingRow>
-          {post.services.map((service) => (
-            <Pill
-              key={service}
-              service={service}
-              tone={SERVICE_TONES[service]}
-              label={t(`services.${service}`)}
-            />
-          ))}
-        </WrappingRow>
-        <PostTerms post={post} distanceKm={post.match?.distanceKm}>
-          <IconLabel icon="calendar-outline" label={startLabel} />
-        </PostTerms>
-        {post.notes !== '' && <Text>{post.notes}</Text>}
-      </Card>
+      <PostCover picture={<IconTile service={post.services[0]} size={COVER_PICTURE_SIZE} />}>
+        <Text role="heading" variant="subtitle" weight="bold" color="onCover">
+          {formatPostTitle(post, t)}
+        </Text>
+        <Text weight="semibold" color="onCoverSecondary">
+          {formatMonthlyWage(post.budgetMin, post.budgetMax)}
+        </Text>
+      </PostCover>
       <FamilyCard
         family={post.family}
         onPress={() => navigate('ProfileDetail', { userId: post.family.id, postId: post.id })}
       />
-      {post.match && <MatchBreakdown match={post.match} viewerRole="helper" />}
+      <Card title={t('profile.detail.services')}>
+        <ServicePills services={post.services} />
+        {post.notes !== '' && <Text color="textSecondary">{post.notes}</Text>}
+      </Card>
+      <PostFacts post={post} />
       <Card
         title={t('posts.detail.schedule')}
         accessory={t('profile.schedule.weeklyHours', { count: countWeeklyHours(post.schedule) })}
       >
         <AvailabilitySummary intervals={post.schedule} />
       </Card>
+      {post.match && <MatchBreakdown match={post.match} viewerRole="helper" />}
     </>
   );
 };

@@ -8,20 +8,19 @@ import { useSavePost } from '../../hooks/use-posts';
 import { showToast } from '../../stores/toast-store';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { buildPostBody } from '../../utils/post-form';
-import { buildPublicTextRules } from '../../utils/text-rules';
 import AreaField from '../area/area-field';
 import AmountRangeField from '../forms/amount-range-field';
 import FormScreen from '../forms/form-screen';
 import FormSection from '../forms/form-section';
+import OptionalTextSection from '../forms/optional-text-section';
 import ServicesField from '../forms/services-field';
 import Card from '../ui/card';
-import FormInput from '../ui/form-input';
 import SwitchRow from '../ui/switch-row';
 
 const MAX_NOTES_LENGTH = 500;
 
-/** Creates a post when `postId` is undefined. */
-const PostForm = ({ postId, defaultValues, header }) => {
+/** Creates a post when `postId` is undefined. `ref` is that of FormScreen. */
+const PostForm = ({ postId, defaultValues, header, ref }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useForm({ defaultValues, shouldFocusError: false });
@@ -36,6 +35,7 @@ const PostForm = ({ postId, defaultValues, header }) => {
 
   return (
     <FormScreen
+      ref={ref}
       form={form}
       header={header}
       submitLabel={t('posts.editor.submit')}
@@ -52,7 +52,8 @@ const PostForm = ({ postId, defaultValues, header }) => {
           name="liveIn"
           render={({ field: { value, onChange } }) => (
             <SwitchRow
-              icon="bed-outline"
+              icon="bed"
+              tone="violet"
               title={t('posts.editor.liveIn')}
               value={value}
               onValueChange={onChange}
@@ -69,21 +70,13 @@ const PostForm = ({ postId, defaultValues, header }) => {
       <FormSection title={t('posts.editor.startDate')} fieldNames={['startDate']}>
         <StartDateField control={control} />
       </FormSection>
-      <FormSection
+      <OptionalTextSection
+        control={control}
+        name="notes"
         title={t('posts.editor.notes')}
-        accessory={t('profile.editor.optional')}
-        fieldNames={['notes']}
-      >
-        <FormInput
-          control={control}
-          name="notes"
-          aria-label={t('posts.editor.notes')}
-          placeholder={t('posts.editor.notesPlaceholder')}
-          rules={buildPublicTextRules(t, { maxLength: MAX_NOTES_LENGTH })}
-          characterLimit={MAX_NOTES_LENGTH}
-          multiline
-        />
-      </FormSection>
+        placeholder={t('posts.editor.notesPlaceholder')}
+        maxLength={MAX_NOTES_LENGTH}
+      />
     </FormScreen>
   );
 };

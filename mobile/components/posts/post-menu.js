@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/use-is-online';
 import { usePostAction } from '../../hooks/use-posts';
 import { showToast } from '../../stores/toast-store';
 import { formatPostTitle } from '../../utils/post-title';
-import Banner from '../ui/banner';
 import ConfirmSheet from '../ui/confirm-sheet';
 import IconButton from '../ui/icon-button';
 import MenuSheet from '../ui/menu-sheet';
@@ -26,7 +24,6 @@ const ACTION_APPEARANCES = {
 /** `onDone` receives the completed action. */
 const PostMenu = ({ post, onDone }) => {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const mutation = usePostAction(post.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
@@ -70,14 +67,10 @@ const PostMenu = ({ post, onDone }) => {
         {...ACTION_APPEARANCES[selectedAction]}
         pending={mutation.isPending}
         error={mutation.error}
-        disabled={!isOnline}
+        requiresNetwork
         onConfirm={() => mutation.mutate(selectedAction, { onSuccess: finishAction })}
         onClose={() => setIsConfirmationOpen(false)}
-      >
-        {!isOnline && (
-          <Banner tone="neutral" icon="cloud-offline" message={t('posts.menu.offline')} />
-        )}
-      </ConfirmSheet>
+      />
     </>
   );
 };

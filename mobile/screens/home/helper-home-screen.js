@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import AccountNotices, { hasAccountNotice } from '../../components/home/account-notices';
 import HomeHeader from '../../components/home/home-header';
 import JobCard from '../../components/matching/job-card';
 import JobFilters from '../../components/matching/job-filters';
@@ -8,11 +9,13 @@ import EmptyState from '../../components/ui/empty-state';
 import PagedList from '../../components/ui/paged-list';
 import Screen from '../../components/ui/screen';
 import { usePostMatches } from '../../hooks/use-matches';
+import { useMe } from '../../hooks/use-me';
 
 const NO_FILTERS = { service: null, maxKm: null };
 
 const HelperHomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const { data: me } = useMe();
   const [filters, setFilters] = useState(NO_FILTERS);
   const query = usePostMatches(filters);
   const isFiltered = filters.service !== null || filters.maxKm !== null;
@@ -49,6 +52,7 @@ const HelperHomeScreen = ({ navigation }) => {
         // A list with other filters starts at its top.
         key={`${filters.service}-${filters.maxKm}`}
         query={query}
+        header={hasAccountNotice(me) && <AccountNotices />}
         keyExtractor={(match) => match.post.id}
         renderItem={({ item: match }) => (
           <JobCard

@@ -1,41 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
 import ConnectButton from '../../components/connections/connect-button';
 import PostContent from '../../components/posts/post-content';
+import PostSkeleton from '../../components/posts/post-skeleton';
+import CoverScreen from '../../components/profile/detail/cover-screen';
 import ProfileActions from '../../components/profile/detail/profile-actions';
-import Header from '../../components/ui/header';
-import QueryRefreshControl from '../../components/ui/query-refresh-control';
-import QueryState, { isUnavailable } from '../../components/ui/query-state';
-import Screen from '../../components/ui/screen';
+import { isUnavailable } from '../../components/ui/query-state';
 import { usePost } from '../../hooks/use-posts';
+import { formatPostTitle } from '../../utils/post-title';
 
-const PostDetailScreen = ({ navigation, route }) => {
+const TITLE_OFFSET = 40;
+
+const PostDetailScreen = ({ route }) => {
+  const { t } = useTranslation();
   const query = usePost(route.params.postId);
   const post = isUnavailable(query) ? undefined : query.data;
-
-  const header = (
-    <Header
-      color="onCover"
-      background="cover"
-      onBack={navigation.goBack}
-      right={
-        post && <ProfileActions profile={{ ...post.family, connectStatus: post.connectStatus }} />
-      }
-    />
-  );
 
   const footer = post && (
     <ConnectButton recipient={post.family} jobPostId={post.id} connectStatus={post.connectStatus} />
   );
 
   return (
-    <Screen
-      scrollable
-      topColor="cover"
-      header={header}
+    <CoverScreen
+      query={query}
+      title={post && formatPostTitle(post, t)}
+      titleOffset={TITLE_OFFSET}
+      actions={post && <ProfileActions user={post.family} connectStatus={post.connectStatus} />}
       footer={footer}
-      refreshControl={<QueryRefreshControl query={query} />}
+      skeleton={<PostSkeleton />}
     >
-      <QueryState query={query}>{() => <PostContent post={post} />}</QueryState>
-    </Screen>
+      {() => <PostContent post={post} />}
+    </CoverScreen>
   );
 };
 

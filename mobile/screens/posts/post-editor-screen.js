@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import PostForm from '../../components/posts/post-form';
@@ -14,12 +15,15 @@ const FINAL_ACTIONS = ['close', 'delete'];
 const PostEditorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { data: me } = useMe();
+  const formRef = useRef(null);
   const postId = route.params?.postId;
   const query = usePost(postId);
   const post = isUnavailable(query) ? undefined : query.data;
 
   const leaveAfterFinalAction = (action) => {
-    if (FINAL_ACTIONS.includes(action)) navigation.goBack();
+    if (!FINAL_ACTIONS.includes(action)) return;
+    formRef.current.allowLeaving();
+    navigation.goBack();
   };
 
   const header = (
@@ -39,7 +43,7 @@ const PostEditorScreen = ({ navigation, route }) => {
   }
 
   const defaultValues = post ? buildPostValues(post) : buildNewPostValues(me.profile);
-  return <PostForm postId={postId} defaultValues={defaultValues} header={header} />;
+  return <PostForm ref={formRef} postId={postId} defaultValues={defaultValues} header={header} />;
 };
 
 export default PostEditorScreen;

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { SERVICE_TONES } from '../../../constants/services';
 import Card from '../../ui/card';
 import Pill from '../../ui/pill';
 import Text from '../../ui/text';
-import WrappingRow from '../../ui/wrapping-row';
 import AvailabilitySummary from '../availability-summary';
+import ServicePills from '../service-pills';
 
 const HelperDetails = ({ profile: { services, availability, liveIn, bio } }) => {
   const { t } = useTranslation();
@@ -13,16 +12,7 @@ const HelperDetails = ({ profile: { services, availability, liveIn, bio } }) => 
   return (
     <>
       <Card title={t('profile.detail.services')}>
-        <WrappingRow>
-          {services.map((service) => (
-            <Pill
-              key={service}
-              service={service}
-              tone={SERVICE_TONES[service]}
-              label={t(`services.${service}`)}
-            />
-          ))}
-        </WrappingRow>
+        <ServicePills services={services} />
       </Card>
       <Card
         title={t('profile.detail.availability')}

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import BlockSheet from '../../safety/block-sheet';
 import IconButton from '../../ui/icon-button';
 
-const ProfileActions = ({ profile }) => {
+const ProfileActions = ({ user, connectStatus }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isBlockSheetOpen, setIsBlockSheetOpen] = useState(false);
 
   const openReport = () =>
     navigation.navigate('Report', {
-      subjectId: profile.id,
-      subjectName: profile.displayName,
-      connectionId: profile.connectStatus.connection?.id,
+      subjectId: user.id,
+      subjectName: user.displayName,
+      connectionId: connectStatus.connection?.id,
     });
 
   return (
@@ -32,7 +32,7 @@ const ProfileActions = ({ profile }) => {
         onPress={() => setIsBlockSheetOpen(true)}
       />
       <BlockSheet
-        user={profile}
+        user={user}
         visible={isBlockSheetOpen}
         onClose={() => setIsBlockSheetOpen(false)}
         onBlocked={() => navigation.popToTop()}

@@ -8,6 +8,7 @@ import { useFormatters } from '../../../hooks/use-formatters';
 import IconLabel from '../../ui/icon-label';
 import Pill from '../../ui/pill';
 import Text from '../../ui/text';
+import WrappingRow from '../../ui/wrapping-row';
 import ExplainedVerifiedBadge from '../explained-verified-badge';
 import UserAvatar from '../user-avatar';
 
@@ -26,7 +27,7 @@ const ProfileIdentity = ({ profile, showsDistance }) => {
         <Text role="heading" variant="title" align="center">
           {profile.displayName}
         </Text>
-        <View style={styles.row}>
+        <WrappingRow style={styles.row}>
           {profile.isVerified ? (
             <ExplainedVerifiedBadge />
           ) : (
@@ -36,7 +37,7 @@ const ProfileIdentity = ({ profile, showsDistance }) => {
             icon="location-outline"
             label={showsDistance ? `${areaName} · ${formatDistance(profile.distanceKm)}` : areaName}
           />
-        </View>
+        </WrappingRow>
       </View>
     </>
   );
@@ -44,13 +45,7 @@ const ProfileIdentity = ({ profile, showsDistance }) => {
 
 const styles = StyleSheet.create({
   labels: { gap: 6, marginBottom: SPACING.xs },
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.sm,
-    justifyContent: 'center',
-  },
+  row: { justifyContent: 'center' },
 });
 
 export default ProfileIdentity;

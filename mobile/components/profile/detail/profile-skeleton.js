@@ -2,18 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import ProfileCover, { COVER_AVATAR_SIZE } from './profile-cover';
+import SectionSkeleton from './section-skeleton';
 import { RADII, SPACING } from '../../../constants/theme';
 import Card from '../../ui/card';
 import Skeleton from '../../ui/skeleton';
-
-const SectionSkeleton = () => (
-  <Card>
-    <Skeleton width="45%" height={20} />
-    <Skeleton />
-    <Skeleton />
-    <Skeleton width="70%" />
-  </Card>
-);
 
 const ProfileSkeleton = () => {
   const { t } = useTranslation();

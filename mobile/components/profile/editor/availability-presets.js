@@ -37,7 +37,7 @@ const AvailabilityPresets = ({ intervals, onChange }) => {
 
 const styles = StyleSheet.create({
   chips: { rowGap: SPACING.sm },
-  chip: { flexGrow: 1, minWidth: '47%', paddingHorizontal: SPACING.sm },
+  chip: { flexBasis: '47%', flexGrow: 1, paddingHorizontal: SPACING.sm },
 });
 
 export default AvailabilityPresets;

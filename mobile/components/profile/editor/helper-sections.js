@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import AvailabilitySection from './availability-section';
 import LiveInField from './live-in-field';
-import { buildPublicTextRules } from '../../../utils/text-rules';
 import AmountRangeField from '../../forms/amount-range-field';
 import FormSection from '../../forms/form-section';
+import OptionalTextSection from '../../forms/optional-text-section';
 import ServicesField from '../../forms/services-field';
 import StepperField from '../../forms/stepper-field';
 import Card from '../../ui/card';
-import FormInput from '../../ui/form-input';
 import SwitchRow from '../../ui/switch-row';
 
 const MAX_EXPERIENCE_YEARS = 50;
@@ -55,21 +54,13 @@ const HelperSections = ({ control }) => {
           max={MAX_EXPERIENCE_YEARS}
         />
       </Card>
-      <FormSection
+      <OptionalTextSection
+        control={control}
+        name="bio"
         title={t('profile.editor.bio')}
-        accessory={t('profile.editor.optional')}
-        fieldNames={['bio']}
-      >
-        <FormInput
-          control={control}
-          name="bio"
-          aria-label={t('profile.editor.bio')}
-          placeholder={t('profile.editor.bioPlaceholder')}
-          rules={buildPublicTextRules(t, { maxLength: MAX_BIO_LENGTH })}
-          characterLimit={MAX_BIO_LENGTH}
-          multiline
-        />
-      </FormSection>
+        placeholder={t('profile.editor.bioPlaceholder')}
+        maxLength={MAX_BIO_LENGTH}
+      />
       <Card list>
         <AvailableSwitch control={control} />
       </Card>

@@ -1,9 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../../constants/theme';
 import ChoiceTile from '../../forms/choice-tile';
+import FieldPair from '../../forms/field-pair';
 
 const LiveInField = ({ control }) => {
   const { t } = useTranslation();
@@ -12,7 +11,7 @@ const LiveInField = ({ control }) => {
   } = useController({ control, name: 'liveIn' });
 
   return (
-    <View role="radiogroup" style={styles.row}>
+    <FieldPair role="radiogroup">
       <ChoiceTile
         role="radio"
         icon="walk"
@@ -21,7 +20,6 @@ const LiveInField = ({ control }) => {
         hint={t('profile.liveIn.noHint')}
         selected={!liveIn}
         onPress={() => onChange(false)}
-        style={styles.tile}
       />
       <ChoiceTile
         role="radio"
@@ -31,15 +29,9 @@ const LiveInField = ({ control }) => {
         hint={t('profile.liveIn.yesHint')}
         selected={liveIn}
         onPress={() => onChange(true)}
-        style={styles.tile}
       />
-    </View>
+    </FieldPair>
   );
 };
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  tile: { flexBasis: 0 },
-});
 
 export default LiveInField;

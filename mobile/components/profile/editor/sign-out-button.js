@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { signOut } from '../../../services/auth-service';
+import SignOutSheet from '../../settings/sign-out-sheet';
 import Button from '../../ui/button';
-import ConfirmSheet from '../../ui/confirm-sheet';
 
 /** Settings is unreachable during onboarding, and phones are often shared. */
 const SignOutButton = () => {
@@ -18,14 +17,10 @@ const SignOutButton = () => {
         label={t('profile.signOut.label')}
         onPress={() => setIsSheetOpen(true)}
       />
-      <ConfirmSheet
+      <SignOutSheet
         visible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        icon="log-out"
-        title={t('profile.signOut.title')}
         message={t('profile.signOut.message')}
-        confirmLabel={t('profile.signOut.label')}
-        onConfirm={signOut}
         destructive
       />
     </>
