@@ -42,7 +42,7 @@ test('unloaded lists', async ({ api, openApp, capture, t }) => {
 
   await app.setOffline(true);
   await app.openList('incoming');
-  await expect(app.getText(t('ui.offline.title'))).toBeVisible();
+  await expect(app.getText(t('ui.offline.message'))).toBeVisible();
   await capture(app.page, 'list-offline');
 });
 
@@ -94,9 +94,10 @@ test('active and past', async ({ api, sql, openApp, capture, t }) => {
   const app = createChatPage(await openApp(helper), t);
   await app.openList('active');
   await expect(app.getText(t('connections.views.past'))).toBeVisible();
-  await capture(app.page, 'active-notification-prompt');
+  const dismissButton = app.getButton('notifications.prompt.dismiss');
+  await capture(app.page, 'active-notification-prompt', dismissButton);
 
-  await app.getButton('notifications.prompt.dismiss').click();
+  await dismissButton.click();
   await capture(app.page, 'active');
 });
 

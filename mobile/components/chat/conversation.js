@@ -28,10 +28,11 @@ const Conversation = ({ connection }) => {
 
   return (
     <>
-      <PhonePanel connection={connection} style={styles.phonePanel} />
-      {connection.isChatOpen && historyQuery.data && (
-        <SafetyTipBanner connectionId={connection.id} style={styles.tip} />
-      )}
+      <PhonePanel connection={connection}>
+        {connection.isChatOpen && historyQuery.data && (
+          <SafetyTipBanner connectionId={connection.id} />
+        )}
+      </PhonePanel>
       {rows.length > 0 ? (
         <MessageList connection={connection} history={history} rows={rows} />
       ) : (
@@ -46,9 +47,7 @@ const Conversation = ({ connection }) => {
 };
 
 const styles = StyleSheet.create({
-  phonePanel: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
-  tip: { marginBottom: SPACING.sm, marginHorizontal: SPACING.lg },
-  placeholder: { flexGrow: 1, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg },
+  placeholder: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });
 
 export default Conversation;

@@ -5,8 +5,9 @@ import { useIsChatCompact } from './use-is-chat-compact';
 import { SPACING } from '../../constants/theme';
 import { useMe } from '../../hooks/use-me';
 import { appendToDraft } from '../../stores/chat-store';
-import Chip from '../ui/chip';
+import Card from '../ui/card';
 import EmptyState from '../ui/empty-state';
+import Icon from '../ui/icon';
 import Text from '../ui/text';
 
 const Suggestions = ({ connectionId }) => {
@@ -21,7 +22,16 @@ const Suggestions = ({ connectionId }) => {
   return (
     <View style={styles.suggestions}>
       {texts.map((text) => (
-        <Chip key={text} label={text} onPress={() => appendToDraft(connectionId, text)} />
+        <Card
+          key={text}
+          onPress={() => appendToDraft(connectionId, text)}
+          style={styles.suggestion}
+        >
+          <Text variant="label" weight="medium" style={styles.suggestionText}>
+            {text}
+          </Text>
+          <Icon name="add-circle" color="primaryText" />
+        </Card>
       ))}
     </View>
   );
@@ -73,7 +83,14 @@ const EmptyChat = ({ connection }) => {
 const styles = StyleSheet.create({
   prompt: { flexGrow: 1, gap: SPACING.sm, justifyContent: 'center' },
   introduction: { paddingVertical: SPACING.sm },
-  suggestions: { alignItems: 'center', gap: SPACING.sm },
+  suggestions: { gap: SPACING.sm },
+  suggestion: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  suggestionText: { flex: 1 },
 });
 
 export default EmptyChat;

@@ -13,6 +13,7 @@ import ConnectionPost from '../connections/connection-post';
 import ErrorNotice from '../system/error-notice';
 import Button from '../ui/button';
 import IconButton from '../ui/icon-button';
+import ScrollEdge from '../ui/scroll-edge';
 
 // An inverted list would put the scrollbar on the left on Android.
 const START_AT_BOTTOM = { startRenderingFromBottom: true };
@@ -22,7 +23,7 @@ const getRowKey = (row) => row.key;
 const MessageList = ({ connection, history, rows }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { listProps, isFarFromEnd, scrollToEnd } = useEndAnchor();
+  const { listProps, isFarFromEnd, overflowsTop, scrollToEnd } = useEndAnchor();
   const earlierMessages = useEarlierMessages(connection.id);
   const isHistoryComplete = !hasEarlierMessages(history);
   const lastQueuedAt = rows.at(-1).message.queuedAt;
@@ -62,6 +63,7 @@ const MessageList = ({ connection, history, rows }) => {
 
   return (
     <View style={styles.container}>
+      {overflowsTop && <ScrollEdge />}
       <FlashList
         {...listProps}
         data={rows}
@@ -70,6 +72,7 @@ const MessageList = ({ connection, history, rows }) => {
         ListHeaderComponent={header}
         maintainVisibleContentPosition={START_AT_BOTTOM}
         onStartReached={loadEarlierMessages}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
       {isFarFromEnd && (

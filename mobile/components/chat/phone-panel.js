@@ -1,16 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import HiddenPhone from './hidden-phone';
 import RevealedPhone from './revealed-phone';
 import SharePhoneSheet from './share-phone-sheet';
 import { useIsChatCompact } from './use-is-chat-compact';
+import { SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { getPhoneSharingState } from '../../utils/connection';
 import { formatUserName } from '../../utils/user-name';
 
-const PhonePanel = ({ connection, style }) => {
+/** The area pinned above the messages. `children` follow the phone number's card. */
+const PhonePanel = ({ connection, children }) => {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [hadBothSharedAtMount] = useState(
@@ -24,7 +26,7 @@ const PhonePanel = ({ connection, style }) => {
   const name = formatUserName(connection.otherUser, t);
 
   return (
-    <View style={style}>
+    <View style={styles.panel}>
       {sharingState === 'revealed' ? (
         <RevealedPhone
           phone={connection.otherPhone}
@@ -39,6 +41,7 @@ const PhonePanel = ({ connection, style }) => {
           onShare={connection.hasSharedPhone ? undefined : () => setIsSheetVisible(true)}
         />
       )}
+      {children}
       <SharePhoneSheet
         connectionId={connection.id}
         name={name}
@@ -48,5 +51,9 @@ const PhonePanel = ({ connection, style }) => {
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});
 
 export default PhonePanel;

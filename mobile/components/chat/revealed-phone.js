@@ -43,37 +43,42 @@ const RevealedPhone = ({ phone, compact, isNew }) => {
               {t('chat.phone.revealed.title')}
             </Text>
           )}
-          <Text variant="subtitle" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="subtitle" weight="bold">
             {formatPhoneNumber(phone)}
           </Text>
         </View>
-        <IconButton
-          icon="copy-outline"
-          variant="filled"
-          label={t('chat.phone.copy')}
-          onPress={copyNumber}
-          style={[styles.squareButton, { backgroundColor: colors.surfaceRaised }]}
-        />
-        {compact ? (
-          <IconButton variant="primary" style={styles.squareButton} {...callProps} />
-        ) : (
-          <Button compact {...callProps} />
-        )}
+        <View style={styles.actions}>
+          <IconButton
+            icon="copy-outline"
+            variant="filled"
+            label={t('chat.phone.copy')}
+            onPress={copyNumber}
+            style={[styles.squareButton, { backgroundColor: colors.surfaceRaised }]}
+          />
+          {compact ? (
+            <IconButton variant="primary" style={styles.squareButton} {...callProps} />
+          ) : (
+            <Button compact {...callProps} />
+          )}
+        </View>
       </Card>
     </Container>
   );
 };
 
 const styles = StyleSheet.create({
+  // With large text the buttons wrap, so that the number is never truncated.
   card: {
     alignItems: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.sm,
     padding: SPACING.md,
     paddingLeft: SPACING.lg,
   },
   compactCard: { padding: SPACING.sm },
-  labels: { flex: 1 },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  actions: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
   squareButton: { borderRadius: RADII.md },
 });
 

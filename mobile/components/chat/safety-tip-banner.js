@@ -5,7 +5,7 @@ import { useMe } from '../../hooks/use-me';
 import { dismissTip, useChatStore } from '../../stores/chat-store';
 import Banner from '../ui/banner';
 
-const SafetyTipBanner = ({ connectionId, style }) => {
+const SafetyTipBanner = ({ connectionId }) => {
   const { t } = useTranslation();
   const { data: me } = useMe();
   const isKeyboardOpen = useIsKeyboardOpen();
@@ -18,7 +18,6 @@ const SafetyTipBanner = ({ connectionId, style }) => {
       icon="bulb"
       message={t(`chat.safetyTip.${me.role}`)}
       onDismiss={() => dismissTip(connectionId)}
-      style={style}
     />
   );
 };

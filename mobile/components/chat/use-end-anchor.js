@@ -11,6 +11,7 @@ export const useEndAnchor = () => {
   const isAnchoredRef = useRef(true);
   const lastOffsetRef = useRef(0);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [overflowsTop, setOverflowsTop] = useState(false);
 
   const scrollToEnd = useCallback(() => {
     isAnchoredRef.current = true;
@@ -28,6 +29,7 @@ export const useEndAnchor = () => {
     else if (contentOffset.y < lastOffsetRef.current) isAnchoredRef.current = false;
     lastOffsetRef.current = contentOffset.y;
     setIsFarFromEnd(distanceToEnd > layoutMeasurement.height);
+    setOverflowsTop(contentOffset.y > 0);
   };
 
   const listProps = {
@@ -36,5 +38,5 @@ export const useEndAnchor = () => {
     onContentSizeChange: restoreAnchor,
     onScroll: trackScroll,
   };
-  return { listProps, isFarFromEnd, scrollToEnd };
+  return { listProps, isFarFromEnd, overflowsTop, scrollToEnd };
 };

@@ -35,12 +35,12 @@ const ChatCard = ({ connection }) => {
         <Pressable onPress={() => navigate('Chat', { connectionId })} style={styles.link}>
           <UserAvatar user={otherUser} size={52} />
           <View style={styles.labels}>
-            <View style={styles.line}>
-              <Text weight="semibold" numberOfLines={1} style={styles.fill}>
+            <View style={[styles.line, styles.nameLine]}>
+              <Text weight="semibold" numberOfLines={1} style={styles.name}>
                 {formatUserName(otherUser, t)}
               </Text>
               {!isEnded && (
-                <Text variant="caption" numberOfLines={1} style={styles.time}>
+                <Text variant="caption">
                   {wasActiveToday
                     ? formatTimestampTime(lastActivityAt)
                     : formatRelativeTime(lastActivityAt)}
@@ -78,9 +78,11 @@ const styles = StyleSheet.create({
   header: { alignItems: 'center', flexDirection: 'row' },
   link: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACING.md },
   labels: { flex: 1, gap: 2 },
-  line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  line: { alignItems: 'center', columnGap: 6, flexDirection: 'row' },
   fill: { flex: 1 },
-  time: { maxWidth: '50%' },
+  // A long Ethiopian time wraps below the name instead of truncating it.
+  nameLine: { flexWrap: 'wrap' },
+  name: { flexBasis: '55%', flexGrow: 1 },
   menu: { marginRight: -SPACING.sm },
 });
 

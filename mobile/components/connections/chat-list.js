@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import ChatCard from './chat-card';
+import ChatListSkeleton from './chat-list-skeleton';
 import EmptyConnections from './empty-connections';
 import { SPACING } from '../../constants/theme';
 import { useConnections } from '../../hooks/use-connections';
@@ -50,6 +51,7 @@ const ChatList = () => {
     <PagedList
       query={activeQuery}
       renderItem={renderChat}
+      skeleton={<ChatListSkeleton />}
       emptyState={<EmptyConnections view="active" compact={hasPastSection} />}
       footer={
         <>

@@ -11,8 +11,7 @@ import Icon from '../ui/icon';
 import IconTile from '../ui/icon-tile';
 import Pressable from '../ui/pressable';
 import Text from '../ui/text';
-
-const NO_BREAK_SPACE = '\u00A0';
+import WrappingRow from '../ui/wrapping-row';
 
 /** The post that `connection` is about. A helper can open it for as long as it is listed. */
 const ConnectionPost = ({ connection, background = 'background' }) => {
@@ -26,8 +25,8 @@ const ConnectionPost = ({ connection, background = 'background' }) => {
 
   const canOpenPost = otherUser.role === 'family' && isProfileVisible && post.state === 'open';
   const Container = canOpenPost ? Pressable : View;
-  const details = [formatWageRange(post.budgetMin, post.budgetMax), formatAreaName(post.areaName)];
-  if (distanceKm !== null) details.push(formatDistance(distanceKm).replaceAll(' ', NO_BREAK_SPACE));
+  const locationParts = [formatAreaName(post.areaName)];
+  if (distanceKm !== null) locationParts.push(formatDistance(distanceKm));
 
   return (
     <Container
@@ -37,9 +36,14 @@ const ConnectionPost = ({ connection, background = 'background' }) => {
       <IconTile service={post.services[0]} />
       <View style={styles.labels}>
         <Text variant="label">{formatPostTitle(post, t)}</Text>
-        <Text variant="tag" weight="regular" color="textSecondary">
-          {details.join(' · ')}
-        </Text>
+        <WrappingRow style={styles.details}>
+          <Text variant="tag" color="text">
+            {formatWageRange(post.budgetMin, post.budgetMax)}
+          </Text>
+          <Text variant="tag" weight="regular" color="textSecondary">
+            {locationParts.join(' · ')}
+          </Text>
+        </WrappingRow>
       </View>
       {canOpenPost && <Icon name="chevron-forward" size={16} color="textTertiary" />}
     </Container>
@@ -55,6 +59,7 @@ const styles = StyleSheet.create({
     padding: 10,
   },
   labels: { flex: 1 },
+  details: { rowGap: 0 },
 });
 
 export default ConnectionPost;

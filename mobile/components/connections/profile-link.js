@@ -8,6 +8,7 @@ import { formatUserName } from '../../utils/user-name';
 import UserAvatar from '../profile/user-avatar';
 import Pressable from '../ui/pressable';
 import Text from '../ui/text';
+import WrappingRow from '../ui/wrapping-row';
 
 /** The photo and name of the other user of `connection`, above a line of `children`. */
 const ProfileLink = ({ connection, avatarSize, nameVariant, nameStyle, style, children }) => {
@@ -25,7 +26,7 @@ const ProfileLink = ({ connection, avatarSize, nameVariant, nameStyle, style, ch
         <Text variant={nameVariant} weight="semibold" numberOfLines={1} style={nameStyle}>
           {formatUserName(connection.otherUser, t)}
         </Text>
-        <View style={styles.details}>{children}</View>
+        <WrappingRow>{children}</WrappingRow>
       </View>
     </Pressable>
   );
@@ -34,13 +35,6 @@ const ProfileLink = ({ connection, avatarSize, nameVariant, nameStyle, style, ch
 const styles = StyleSheet.create({
   link: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   labels: { flex: 1, gap: 2 },
-  details: {
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: 2,
-  },
 });
 
 export default ProfileLink;
