@@ -24,7 +24,9 @@ const Header = ({ title, onBack, onClose, right, color = 'text', background, chi
       {onClose && (
         <IconButton icon="close" label={t('ui.close')} color={color} onPress={() => onClose()} />
       )}
-      <View style={[styles.title, !onBack && !onClose && styles.inset]}>
+      <View
+        style={[styles.title, !onBack && !onClose && styles.leftInset, !right && styles.rightInset]}
+      >
         {title ? (
           <Text role="heading" variant="heading" color={color} numberOfLines={2}>
             {title}
@@ -34,7 +36,7 @@ const Header = ({ title, onBack, onClose, right, color = 'text', background, chi
         )}
       </View>
       {typeof right === 'string' ? (
-        <Text variant="secondary" style={styles.inset}>
+        <Text variant="secondary" style={[styles.leftInset, styles.rightInset]}>
           {right}
         </Text>
       ) : (
@@ -47,7 +49,8 @@ const Header = ({ title, onBack, onClose, right, color = 'text', background, chi
 const styles = StyleSheet.create({
   header: { alignItems: 'center', flexDirection: 'row', minHeight: 56, padding: SPACING.xs },
   title: { flex: 1 },
-  inset: { paddingHorizontal: SPACING.md },
+  leftInset: { paddingLeft: SPACING.md },
+  rightInset: { paddingRight: SPACING.md },
 });
 
 export default Header;

@@ -46,7 +46,7 @@ const NextPageStatus = ({ query }) => {
 };
 
 /** `query` is a result of usePagedQuery, whose `data` is the array of all loaded items. */
-const PagedList = ({ query, emptyState, header, footer, ...listProps }) => {
+const PagedList = ({ query, emptyState, skeleton, header, footer, ...listProps }) => {
   const { overflowsTop, scrollProps } = useScrollOverflow();
   // fetchNextPage would cancel a running refetch and leave the earlier pages stale.
   const canFetchNextPage = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
@@ -59,7 +59,11 @@ const PagedList = ({ query, emptyState, header, footer, ...listProps }) => {
         keyExtractor={getItemId}
         ItemSeparatorComponent={ItemSeparator}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={<QueryState query={query}>{() => emptyState}</QueryState>}
+        ListEmptyComponent={
+          <QueryState query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryState>
+        }
         ListFooterComponent={
           <>
             <NextPageStatus query={query} />

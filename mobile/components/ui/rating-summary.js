@@ -7,7 +7,14 @@ import { SPACING } from '../../constants/theme';
 
 const RatingSummary = ({ average, count }) => {
   const { t } = useTranslation();
-  if (!count) return <Text variant="secondary">{t('ui.rating.new')}</Text>;
+  if (!count) {
+    return (
+      <View style={styles.row}>
+        <Icon name="star-outline" size={14} color="amber" />
+        <Text variant="secondary">{t('ui.rating.new')}</Text>
+      </View>
+    );
+  }
 
   const formattedAverage = average.toFixed(1);
 
