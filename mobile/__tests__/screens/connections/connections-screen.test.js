@@ -57,7 +57,7 @@ it.each([
 describe('Incoming', () => {
   const renderIncoming = () => renderView('incoming', { incoming: [createRequest()] });
 
-  it.each(['Cooking', '4,000–6,000 birr · Bole · 3 km', 'Answer within 13 days'])(
+  it.each(['Cooking', '4,000–6,000 birr', 'Bole · 3 km', 'Answer within 13 days'])(
     'shows "%s" on a request',
     async (text) => {
       await renderIncoming();
