@@ -42,6 +42,20 @@ test('first message', async ({ capture, t }) => {
   await capture(app.page, 'chat-empty');
 });
 
+test('earlier messages', async ({ capture, sql, t }) => {
+  const entries = Array.from({ length: 60 }, (_, index) =>
+    index % 2 ? [helper, 'እሺ፣ አመሰግናለሁ።', 60 - index] : [family, 'See you tomorrow.', 60 - index],
+  );
+  await insertMessages(sql, connection, entries);
+  await app.openChat(family);
+  await app.getStatusIcons('read').last().hover();
+  await app.page.route('**/messages*', (route) => route.abort());
+  await app.getButton('chat.history.loadEarlier').scrollIntoViewIfNeeded();
+  const notice = app.getText(t('errors.network_error'));
+  await expect(notice).toBeVisible();
+  await capture(app.page, 'chat-earlier-messages', notice);
+});
+
 test('composer', async ({ capture, sql }) => {
   await openConversation(sql);
   await app.composer.fill('ሰላም '.repeat(501));

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import ChatSkeleton from './chat-skeleton';
 import EmptyChat from './empty-chat';
@@ -14,8 +14,11 @@ import { buildChatRows } from '../../utils/chat-rows';
 import QueryState from '../ui/query-state';
 
 const EMPTY_HISTORY = [];
+// Below this height, a pinned tip leaves no room for messages, so it scrolls with them.
+const MIN_PINNED_TIP_HEIGHT = 480;
 
 const Conversation = ({ connection }) => {
+  const { height, fontScale } = useWindowDimensions();
   const userId = useAuthStore((state) => state.userId);
   const historyQuery = useMessageHistory(connection.id);
   const history = historyQuery.data ?? EMPTY_HISTORY;
@@ -26,17 +29,20 @@ const Conversation = ({ connection }) => {
   );
   useReadReceipts(connection, history);
 
+  const isTipPinned = height / fontScale >= MIN_PINNED_TIP_HEIGHT;
+  const tip = connection.isChatOpen && historyQuery.data && (
+    <SafetyTipBanner connectionId={connection.id} />
+  );
+  const scrollingTip = !isTipPinned && tip;
+
   return (
     <>
-      <PhonePanel connection={connection}>
-        {connection.isChatOpen && historyQuery.data && (
-          <SafetyTipBanner connectionId={connection.id} />
-        )}
-      </PhonePanel>
+      <PhonePanel connection={connection}>{isTipPinned && tip}</PhonePanel>
       {rows.length > 0 ? (
-        <MessageList connection={connection} history={history} rows={rows} />
+        <MessageList connection={connection} history={history} rows={rows} tip={scrollingTip} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+          {scrollingTip}
           <QueryState query={historyQuery} skeleton={<ChatSkeleton />}>
             {() => <EmptyChat connection={connection} />}
           </QueryState>
@@ -47,7 +53,12 @@ const Conversation = ({ connection }) => {
 };
 
 const styles = StyleSheet.create({
-  placeholder: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  placeholder: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
 });
 
 export default Conversation;

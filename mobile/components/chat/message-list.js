@@ -20,7 +20,8 @@ const START_AT_BOTTOM = { startRenderingFromBottom: true };
 
 const getRowKey = (row) => row.key;
 
-const MessageList = ({ connection, history, rows }) => {
+/** `tip` is an optional node above the first message. */
+const MessageList = ({ connection, history, rows, tip }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { listProps, isFarFromEnd, overflowsTop, scrollToEnd } = useEndAnchor();
@@ -54,6 +55,7 @@ const MessageList = ({ connection, history, rows }) => {
     <>
       {index === 0 && isHistoryComplete && (
         <View style={styles.header}>
+          {tip}
           <ConnectionPost connection={connection} background="track" />
         </View>
       )}
@@ -89,7 +91,7 @@ const MessageList = ({ connection, history, rows }) => {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  header: { paddingBottom: SPACING.xs, paddingHorizontal: SPACING.lg },
+  header: { gap: SPACING.sm, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.lg },
   scrollButton: {
     bottom: SPACING.md,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.2)',

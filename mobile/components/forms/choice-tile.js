@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/use-theme';
 import { playSelectionHaptic } from '../../utils/haptics';
 import Card from '../ui/card';
 import Icon from '../ui/icon';
@@ -9,6 +10,8 @@ import Text from '../ui/text';
 
 /** `role` is checkbox or radio. The picture is a `service` pictogram, or an `icon` in a `tone`. */
 const ChoiceTile = ({ role, label, hint, selected, onPress, style, ...iconProps }) => {
+  const { colors } = useTheme();
+
   const selectTile = () => {
     playSelectionHaptic();
     onPress();
@@ -22,7 +25,7 @@ const ChoiceTile = ({ role, label, hint, selected, onPress, style, ...iconProps 
       accessibilityHint={hint}
       selected={selected}
       onPress={selectTile}
-      style={[styles.tile, style]}
+      style={[styles.tile, !selected && { borderColor: colors.borderStrong }, style]}
     >
       <IconTile size={44} {...iconProps} />
       <View style={styles.labels}>

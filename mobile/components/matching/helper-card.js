@@ -25,7 +25,7 @@ const HelperCard = ({ match: { helper, score, distanceKm, scoreBreakdown }, onPr
 
   return (
     <MatchCard
-      picture={<UserAvatar user={helper} />}
+      picture={<UserAvatar user={helper} size={52} />}
       title={helper.displayName}
       details={
         <>

@@ -17,7 +17,7 @@ const MAX_TITLE_FONT_SCALE = 1.3;
 const MatchCard = ({ picture, title, details, score, footer, onPress, children }) => {
   const { width, fontScale } = useWindowDimensions();
   const hasInlineDetails = width / fontScale >= MIN_INLINE_DETAILS_WIDTH;
-  const detailsRow = <WrappingRow>{details}</WrappingRow>;
+  const detailsRow = <WrappingRow style={styles.details}>{details}</WrappingRow>;
 
   return (
     <Card onPress={onPress}>
@@ -42,6 +42,7 @@ const MatchCard = ({ picture, title, details, score, footer, onPress, children }
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   labels: { flex: 1, gap: 2 },
+  details: { columnGap: 6 },
   footer: { justifyContent: 'space-between' },
 });
 

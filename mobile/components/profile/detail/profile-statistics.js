@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
   },
-  statistic: { flexGrow: 1, flexShrink: 1 },
+  statistic: { flexGrow: 1, flexShrink: 1, minWidth: '24%' },
   valueRow: {
     alignItems: 'center',
     flexDirection: 'row',
