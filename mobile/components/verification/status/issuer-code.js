@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import StatusScreen from './status-screen';
+import { SPACING } from '../../../constants/theme';
 import { useIsOnline } from '../../../hooks/use-is-online';
 import { useIsShortWindow } from '../../../hooks/use-is-short-window';
 import { useIssuerCode } from '../../../hooks/use-issuer-code';
@@ -46,7 +47,7 @@ const IssuerCode = ({ status, idNumber, onStartAttempt }) => {
     >
       {!isShortWindow && !needsIdNumber && (
         <View style={styles.illustration}>
-          <Illustration name="issuerCode" width={180} />
+          <Illustration name="issuerCode" width={156} />
         </View>
       )}
       <AuthHeading
@@ -87,7 +88,8 @@ const IssuerCode = ({ status, idNumber, onStartAttempt }) => {
 };
 
 const styles = StyleSheet.create({
-  illustration: { alignItems: 'center' },
+  // Aligns the scene's disc with the heading.
+  illustration: { marginLeft: -SPACING.xl },
   restart: { marginTop: 'auto' },
 });
 
