@@ -43,6 +43,12 @@ def test_refuses_invalid_content(content):
         reencode_image(content)
 
 
+@pytest.mark.parametrize("size", [(1, 3000), (3000, 1)])
+def test_refuses_an_image_too_narrow_to_scale_down(size):
+    with pytest.raises(InvalidInputError, match="aspect ratio"):
+        reencode_image(create_image_bytes(size))
+
+
 def test_refuses_too_many_bytes():
     with pytest.raises(ContentTooLargeError):
         reencode_image(bytes(MAX_IMAGE_BYTES + 1))

@@ -36,18 +36,22 @@ def decode_image(content: bytes, *, field_name: str, max_side: int) -> Image.Ima
     try:
         source = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if source.width * source.height > MAX_IMAGE_PIXELS:
-            raise too_large_error
+            raise Image.DecompressionBombError
         source.thumbnail((max_side, max_side))
         orientation = source.getexif().get(ExifTags.Base.Orientation)
         image = source.convert("RGB")
     except Image.DecompressionBombError as error:
         raise too_large_error from error
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow's parsers raise unrelated types for a damaged file, such as IndexError for a tag.
+    except Exception as error:
         raise InvalidInputError(
             ErrorCode.INVALID_IMAGE,
             f"{field_name} must be a complete JPEG, PNG or WebP image",
             field_name=field_name,
         ) from error
+    if 0 in image.size:
+        message = f"The aspect ratio of {field_name} must not exceed {max_side}:1"
+        raise InvalidInputError(ErrorCode.INVALID_IMAGE, message, field_name=field_name)
     # `exif_transpose` rewrites the metadata that it finds, which fails on a damaged tag.
     image.info.clear()
     image.getexif()[ExifTags.Base.Orientation] = orientation
