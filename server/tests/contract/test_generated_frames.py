@@ -43,8 +43,11 @@ def frames(pair):
 @share_fixtures
 @given(data=st.data())
 async def test_first_frame_closes_the_socket_with_a_refusal(server_address, frames, data):
+    # The first draw builds Hypothesis's Unicode tables, which can outlast the auth timeout.
+    first_frame = data.draw(frames)
+
     async with open_socket(server_address) as socket:
-        await socket.websocket.send(data.draw(frames))
+        await socket.websocket.send(first_frame)
         close_code = await socket.wait_until_closed()
 
     [refusal] = SERVER_FRAMES.validate_python(socket.frames)
