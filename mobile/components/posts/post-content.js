@@ -33,7 +33,7 @@ const PostContent = ({ post }) => {
         family={post.family}
         onPress={() => navigate('ProfileDetail', { userId: post.family.id, postId: post.id })}
       />
-      <Card title={t('profile.detail.services')}>
+      <Card title={t('posts.detail.services')}>
         <ServicePills services={post.services} />
         {post.notes !== '' && <Text color="textSecondary">{post.notes}</Text>}
       </Card>

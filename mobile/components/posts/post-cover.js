@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/use-theme';
+import { ColorSchemeContext, useTheme } from '../../hooks/use-theme';
 import WovenBorder from '../illustrations/woven-border';
 
 export const COVER_PICTURE_SIZE = 56;
@@ -13,7 +13,8 @@ const PostCover = ({ picture, children }) => {
   return (
     <View style={[styles.cover, { backgroundColor: colors.cover }]}>
       <View style={styles.summary}>
-        {picture}
+        {/* The cover is green in both schemes, and a dark tint would not stand out on it. */}
+        <ColorSchemeContext value="light">{picture}</ColorSchemeContext>
         <View style={styles.labels}>{children}</View>
       </View>
       <WovenBorder height={14} />

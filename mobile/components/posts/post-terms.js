@@ -7,7 +7,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import IconLabel from '../ui/icon-label';
 
 /** When and where the work is. `distanceKm` is undefined for one's own post. */
-const PostTerms = ({ post, distanceKm, children }) => {
+const PostTerms = ({ post, distanceKm }) => {
   const { t } = useTranslation();
   const { formatDistance, formatSchedule } = useFormatters();
   const formatAreaName = useAreaName();
@@ -21,7 +21,6 @@ const PostTerms = ({ post, distanceKm, children }) => {
     <View style={styles.terms}>
       <IconLabel icon="time-outline" label={formatSchedule(post.schedule)} />
       <IconLabel icon="location-outline" label={locationParts.filter(Boolean).join(' · ')} />
-      {children}
     </View>
   );
 };
