@@ -1,3 +1,6 @@
+// East of UTC and of Ethiopia, so a date that depends on the device's time zone fails a test.
+process.env.TZ = 'Asia/Dubai';
+
 // Name prefixes of the packages that are published as ES modules or as untranspiled source.
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
