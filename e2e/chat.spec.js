@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 let family, helper, connection, helperApp;
 
 const fetchStoredBodies = async (api) => {
-  const { items } = await api.call(family, 'GET', `/connections/${connection.id}/messages`);
+  const { items } = await api.sendJson(family, 'GET', `/connections/${connection.id}/messages`);
   return items.map(({ body }) => body).reverse();
 };
 
@@ -70,7 +70,7 @@ test('a message queued for a connection that ends shows "Not sent"', async ({ ap
   await helperApp.setOffline(true);
   await helperApp.sendMessage('Are you there?');
 
-  await api.call(family, 'POST', `/connections/${connection.id}/end`);
+  await api.sendJson(family, 'POST', `/connections/${connection.id}/end`);
   await helperApp.setOffline(false);
 
   await expect(helperApp.getMessage('chat.status.refused')).toBeVisible();
@@ -99,10 +99,10 @@ test.describe('a long history', () => {
       await expect(helperApp.getText('Message 1')).toBeInViewport({ timeout: 300 });
     }).toPass({ intervals: [0] });
 
-  test.beforeEach(async ({ sql }) => {
+  test.beforeEach(async ({ runSql }) => {
     const entries = Array.from({ length: 120 }, (_, index) => [family, `Message ${index + 1}`, 5]);
     await helperApp.openList('active');
-    await insertMessages(sql, connection, entries);
+    await insertMessages(runSql, connection, entries);
     await helperApp.getText(family.displayName).click();
     await expect(helperApp.getText('Message 119')).toBeInViewport();
   });

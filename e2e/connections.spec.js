@@ -50,7 +50,7 @@ test('a connection that the other user ends moves to Past', async ({ api, openAc
   await helperApp.openList('active');
   await expect(helperApp.getMessage('connections.row.noMessages')).toBeVisible();
 
-  await api.call(family, 'POST', `/connections/${connection.id}/end`);
+  await api.sendJson(family, 'POST', `/connections/${connection.id}/end`);
 
   await expect(helperApp.getMessage('connections.views.past')).toBeVisible();
   await expect(helperApp.getMessage('connections.empty.active.title')).toBeVisible();

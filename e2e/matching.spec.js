@@ -26,7 +26,12 @@ test('acceptance check 5: a live-in mismatch caps the score at 50', async ({
     services,
     availability: schedule,
   });
-  await api.call(family, 'PUT', `/posts/${post.id}`, { ...post, services, schedule, liveIn: true });
+  await api.sendJson(family, 'PUT', `/posts/${post.id}`, {
+    ...post,
+    services,
+    schedule,
+    liveIn: true,
+  });
 
   const app = await openAccount(family);
 

@@ -34,23 +34,24 @@ test('acceptance check 7: numbers appear only after both users share', async ({ 
 test.describe('a revealed number', () => {
   const CLOSING_ACTIONS = {
     'ends the connection': ({ api }) =>
-      api.call(family, 'POST', `/connections/${connection.id}/end`),
-    'blocks the user': ({ api }) => api.call(family, 'POST', '/blocks', { blockedId: helper.id }),
-    'deletes their account': ({ api }) => api.call(family, 'DELETE', '/me'),
-    'is suspended': ({ sql }) =>
-      sql("UPDATE users SET status = 'suspended' WHERE id = $1", [family.id]),
+      api.sendJson(family, 'POST', `/connections/${connection.id}/end`),
+    'blocks the user': ({ api }) =>
+      api.sendJson(family, 'POST', '/blocks', { blockedId: helper.id }),
+    'deletes their account': ({ api }) => api.sendJson(family, 'DELETE', '/me'),
+    'is suspended': ({ runSql }) =>
+      runSql("UPDATE users SET status = 'suspended' WHERE id = $1", [family.id]),
   };
 
   test.beforeEach(async ({ api }) => {
     for (const user of [family, helper]) {
-      await api.call(user, 'POST', `/connections/${connection.id}/share-phone`);
+      await api.sendJson(user, 'POST', `/connections/${connection.id}/share-phone`);
     }
     await expect(getNumber(helperApp, family)).toBeVisible();
   });
 
   for (const [description, closeChat] of Object.entries(CLOSING_ACTIONS)) {
-    test(`is hidden when its owner ${description}`, async ({ api, sql }) => {
-      await closeChat({ api, sql });
+    test(`is hidden when its owner ${description}`, async ({ api, runSql }) => {
+      await closeChat({ api, runSql });
 
       await expect(helperApp.getMessage('chat.phone.hiddenAgain.title')).toBeVisible();
       await expect(getNumber(helperApp, family)).toBeHidden();
@@ -59,7 +60,7 @@ test.describe('a revealed number', () => {
 
   test('is hidden on reconnect after an end', async ({ api }) => {
     await helperApp.setOffline(true);
-    await api.call(family, 'POST', `/connections/${connection.id}/end`);
+    await api.sendJson(family, 'POST', `/connections/${connection.id}/end`);
 
     await helperApp.setOffline(false);
 
@@ -75,7 +76,7 @@ test.describe('a revealed number', () => {
   });
 
   test('does not carry over to a new connection of the same pair', async ({ api }) => {
-    await api.call(family, 'POST', `/connections/${connection.id}/end`);
+    await api.sendJson(family, 'POST', `/connections/${connection.id}/end`);
     await api.createActiveConnection(family, helper);
 
     await helperApp.getButton('ui.back').click();

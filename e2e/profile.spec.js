@@ -11,7 +11,7 @@ const finishOnboarding = async (page, t) => {
   await expect(page.getByText(t('profile.editor.createTitle'))).toBeHidden();
 };
 
-const fetchProfile = async (api, user) => (await api.call(user, 'GET', '/me')).profile;
+const fetchProfile = async (api, user) => (await api.sendJson(user, 'GET', '/me')).profile;
 
 test('a helper creates her profile with a photo', async ({ api, openApp, t }) => {
   const helper = await api.createHelper({ hasProfile: false });

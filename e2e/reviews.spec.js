@@ -2,19 +2,19 @@ import { setActiveHours } from './support/account';
 import { createConnectedPair } from './support/chat';
 import { expect, test } from './support/fixtures';
 
-const createReviewablePair = async (api, sql) => {
+const createReviewablePair = async (api, runSql) => {
   const pair = await createConnectedPair(api);
-  await setActiveHours(sql, pair.connection, 25);
+  await setActiveHours(runSql, pair.connection, 25);
   return pair;
 };
 
 test('acceptance check 9: the review form is unavailable after 2 hours', async ({
   api,
-  sql,
+  runSql,
   openAccount,
 }) => {
   const { family, helper, connection } = await createConnectedPair(api);
-  await setActiveHours(sql, connection, 2);
+  await setActiveHours(runSql, connection, 2);
   const app = await openAccount(family);
 
   await app.selectChatAction(helper, 'review');
@@ -25,11 +25,11 @@ test('acceptance check 9: the review form is unavailable after 2 hours', async (
 
 test('acceptance check 9: a review after 25 hours updates the rating average', async ({
   api,
-  sql,
+  runSql,
   openAccount,
   t,
 }) => {
-  const { family, helper } = await createReviewablePair(api, sql);
+  const { family, helper } = await createReviewablePair(api, runSql);
   const app = await openAccount(family);
   await app.selectChatAction(helper, 'review');
 
@@ -45,12 +45,12 @@ test('acceptance check 9: a review after 25 hours updates the rating average', a
 
 test('acceptance check 9: a second visit edits the review instead of adding one', async ({
   api,
-  sql,
+  runSql,
   openAccount,
   t,
 }) => {
-  const { family, helper, connection } = await createReviewablePair(api, sql);
-  await api.call(helper, 'POST', '/reviews', { connectionId: connection.id, stars: 2 });
+  const { family, helper, connection } = await createReviewablePair(api, runSql);
+  await api.sendJson(helper, 'POST', '/reviews', { connectionId: connection.id, stars: 2 });
   const app = await openAccount(helper);
   await app.selectChatAction(family, 'review');
 
@@ -58,19 +58,19 @@ test('acceptance check 9: a second visit edits the review instead of adding one'
   await app.pressButton('reviews.form.update');
 
   await expect(app.getMessage('reviews.form.saved')).toBeVisible();
-  expect(await api.call(helper, 'GET', `/users/${family.id}`)).toMatchObject({
+  expect(await api.sendJson(helper, 'GET', `/users/${family.id}`)).toMatchObject({
     ratingAvg: 5,
     ratingCount: 1,
   });
 });
 
-test('a review is locked after 7 days', async ({ api, sql, openAccount }) => {
-  const { family, helper, connection } = await createReviewablePair(api, sql);
-  const { id } = await api.call(family, 'POST', '/reviews', {
+test('a review is locked after 7 days', async ({ api, runSql, openAccount }) => {
+  const { family, helper, connection } = await createReviewablePair(api, runSql);
+  const { id } = await api.sendJson(family, 'POST', '/reviews', {
     connectionId: connection.id,
     stars: 5,
   });
-  await sql("UPDATE reviews SET created_at = now() - interval '8 days' WHERE id = $1", [id]);
+  await runSql("UPDATE reviews SET created_at = now() - interval '8 days' WHERE id = $1", [id]);
   const app = await openAccount(family);
 
   await app.selectChatAction(helper, 'review');

@@ -59,7 +59,7 @@ test('acceptance check 12: the third report hides the helper from the matches', 
 
 test('acceptance check 12: the helper sees a notice until the reports are resolved', async ({
   api,
-  sql,
+  runSql,
   openAccount,
 }) => {
   const helper = await api.createHelper();
@@ -67,7 +67,7 @@ test('acceptance check 12: the helper sees a notice until the reports are resolv
   const app = await openAccount(helper);
   await expect(app.getMessage('safety.underReview.helper')).toBeVisible();
 
-  await sql("UPDATE reports SET state = 'dismissed' WHERE subject_id = $1", [helper.id]);
+  await runSql("UPDATE reports SET state = 'dismissed' WHERE subject_id = $1", [helper.id]);
 
   await app.reloadRanking();
   await expect(app.getMessage('safety.underReview.helper')).toBeHidden();
@@ -89,21 +89,21 @@ test('a report from a chat offers a block and appears in the Safety centre', asy
   await app.openTab('safety');
 
   await expect(app.getMessage('safety.states.open.label')).toBeVisible();
-  expect((await api.call(helper, 'GET', '/blocks')).items).toMatchObject([
+  expect((await api.sendJson(helper, 'GET', '/blocks')).items).toMatchObject([
     { blockedId: family.id },
   ]);
 });
 
 test('a suspension in SQL signs the user out and leaves the safety tips', async ({
   api,
-  sql,
+  runSql,
   openAccount,
 }) => {
   const helper = await api.createHelper();
   const app = await openAccount(helper);
   await app.openTab('me');
 
-  await sql("UPDATE users SET status = 'suspended' WHERE id = $1", [helper.id]);
+  await runSql("UPDATE users SET status = 'suspended' WHERE id = $1", [helper.id]);
 
   await expect(app.getMessage('auth.suspended.title')).toBeVisible();
   await app.pressButton('auth.safetyTips');

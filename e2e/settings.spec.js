@@ -18,7 +18,7 @@ test('a new language applies at once and is saved on the server', async ({ api, 
   await app.selectOption('Afaan Oromoo');
 
   await expect(app.getText(getTranslator('om')('settings.title'))).toBeVisible();
-  await expect.poll(() => api.call(helper, 'GET', '/me')).toMatchObject({ language: 'om' });
+  await expect.poll(() => api.sendJson(helper, 'GET', '/me')).toMatchObject({ language: 'om' });
 });
 
 test('a notification toggle is saved on the server', async ({ api, openAccount }) => {
@@ -29,7 +29,7 @@ test('a notification toggle is saved on the server', async ({ api, openAccount }
   await app.getSwitch('notifications.toggles.messages').click();
 
   await expect
-    .poll(() => api.call(helper, 'GET', '/me'))
+    .poll(() => api.sendJson(helper, 'GET', '/me'))
     .toMatchObject({ notificationSettings: { requests: true, messages: false } });
 });
 
@@ -62,7 +62,7 @@ test('the app lock covers the next launch', async ({ api, openAccount }) => {
 
 test('unblocking removes the user from the blocked list', async ({ api, openAccount, t }) => {
   const [family, helper] = await Promise.all([api.createFamily(), api.createHelper()]);
-  await api.call(family, 'POST', '/blocks', { blockedId: helper.id });
+  await api.sendJson(family, 'POST', '/blocks', { blockedId: helper.id });
   const app = await openAccount(family);
   await app.openSettings();
   await app.pressRow('settings.blocked.title');
@@ -84,11 +84,11 @@ test('deleting the account returns to Sign-in', async ({ api, openAccount }) => 
 
 test('the other user keeps the messages of a deleted account', async ({
   api,
-  sql,
+  runSql,
   openAccount,
 }) => {
   const { family, helper, connection } = await createConnectedPair(api);
-  await insertMessages(sql, connection, [[helper, 'I can start on Monday.', 10]]);
+  await insertMessages(runSql, connection, [[helper, 'I can start on Monday.', 10]]);
   const [familyApp, helperApp] = await Promise.all([openAccount(family), openAccount(helper)]);
   await familyApp.openChat(helper);
 

@@ -18,7 +18,7 @@ const DISPLAY_NAMES_QUERY =
 const getConnectButton = (page, t) =>
   page.getByRole('button', { name: t('connections.connect.label'), exact: true });
 
-const fetchStatus = (api, user) => api.call(user, 'GET', '/verification/status');
+const fetchStatus = (api, user) => api.sendJson(user, 'GET', '/verification/status');
 
 const failAttempt = async (api, user) => {
   await api.submitVerification(user, createIdNumber('0001'));
@@ -48,7 +48,7 @@ for (const { code: language, name } of LANGUAGES.filter(({ code }) => code !== '
 
     test(`acceptance check 1: a helper signs up in ${language} without English, and cannot connect until verified`, async ({
       api,
-      sql,
+      runSql,
       openApp,
       t,
     }) => {
@@ -61,7 +61,7 @@ for (const { code: language, name } of LANGUAGES.filter(({ code }) => code !== '
 
       const jobCard = getMatchCards(page).filter({ hasText: family.displayName });
       const expectNoEnglish = async () => {
-        const displayNames = (await sql(DISPLAY_NAMES_QUERY)).map((row) => row.display_name);
+        const displayNames = (await runSql(DISPLAY_NAMES_QUERY)).map((row) => row.display_name);
         const userText = [name, ...displayNames].join(' ');
         expect(await findEnglishWords(page, { language, userText })).toEqual([]);
       };
@@ -99,7 +99,7 @@ for (const { code: language, name } of LANGUAGES.filter(({ code }) => code !== '
 
 test('acceptance check 2: a pass shows the badge and enables Connect without a restart', async ({
   api,
-  sql,
+  runSql,
   openApp,
   t,
 }) => {
@@ -110,7 +110,7 @@ test('acceptance check 2: a pass shows the badge and enables Connect without a r
   await getMatchCards(page).first().click();
   await expect(getConnectButton(page, t)).toBeDisabled();
 
-  await sql(PASS_STATEMENT, [helper.id]);
+  await runSql(PASS_STATEMENT, [helper.id]);
 
   await expect(getConnectButton(page, t)).toBeEnabled();
   await steps.pressButton('ui.back');
@@ -147,7 +147,7 @@ test('acceptance check 3: a fourth attempt is blocked, with the next allowed tim
 test("a pass loads other people's photos on the open screen", async ({
   api,
   request,
-  sql,
+  runSql,
   openApp,
   t,
 }) => {
@@ -162,7 +162,7 @@ test("a pass loads other people's photos on the open screen", async ({
   await expect(getConnectButton(page, t)).toBeDisabled();
   const photoResponse = page.waitForResponse(new RegExp(`/users/${family.id}/photo`));
 
-  await sql(PASS_STATEMENT, [helper.id]);
+  await runSql(PASS_STATEMENT, [helper.id]);
 
   expect((await photoResponse).status()).toBe(200);
 });

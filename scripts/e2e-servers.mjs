@@ -16,7 +16,7 @@ import {
   stopProcessesOnSignal,
   waitForApi,
 } from './processes.mjs';
-import { getDatabaseUrl, runSql } from '../e2e/support/database.mjs';
+import { getDatabaseUrl, queryDatabase } from '../e2e/support/database.mjs';
 
 loadServerEnvironment();
 checkServerPrerequisites();
@@ -50,5 +50,8 @@ try {
   previewServer.close();
   await stopProcesses();
   await rm(temporaryDirectory, { recursive: true });
-  await runSql(getDatabaseUrl('postgres'), `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
+  await queryDatabase(
+    getDatabaseUrl('postgres'),
+    `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`,
+  );
 }

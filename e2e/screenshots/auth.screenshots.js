@@ -44,9 +44,9 @@ test('role', async ({ openApp, capture, t }) => {
   await capture(page, 'role');
 });
 
-test('idle account', async ({ api, sql, openApp, capture, t }) => {
+test('idle account', async ({ api, runSql, openApp, capture, t }) => {
   const helper = await api.createHelper();
-  await sql("UPDATE users SET last_active_at = now() - interval '200 days' WHERE id = $1", [
+  await runSql("UPDATE users SET last_active_at = now() - interval '200 days' WHERE id = $1", [
     helper.id,
   ]);
   const page = await openApp(null);
@@ -60,11 +60,11 @@ test('idle account', async ({ api, sql, openApp, capture, t }) => {
   await capture(page, 'idle-account-detach');
 });
 
-test('suspended', async ({ api, sql, openApp, capture, t }) => {
+test('suspended', async ({ api, runSql, openApp, capture, t }) => {
   const helper = await api.createHelper();
   const page = await openApp(helper);
   await expect(page.getByRole('tablist').last()).toBeVisible();
-  await sql("UPDATE users SET status = 'suspended' WHERE id = $1", [helper.id]);
+  await runSql("UPDATE users SET status = 'suspended' WHERE id = $1", [helper.id]);
   await page.reload();
   await expect(page.getByText(t('auth.suspended.title'))).toBeVisible();
   await capture(page, 'suspended');

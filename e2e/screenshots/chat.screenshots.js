@@ -4,10 +4,10 @@ import { expect, test } from '../support/screenshot-fixtures';
 let family, helper, connection, app;
 
 const postAction = (api, user, action) =>
-  api.call(user, 'POST', `/connections/${connection.id}/${action}`);
+  api.sendJson(user, 'POST', `/connections/${connection.id}/${action}`);
 
-const openConversation = async (sql) => {
-  await insertMessages(sql, connection, [
+const openConversation = async (runSql) => {
+  await insertMessages(runSql, connection, [
     [family, 'Selam Almaz. We have two children, aged 3 and 6.', 1500],
     [helper, 'ሰላም! ሰኞ መጀመር እችላለሁ።', 1490],
     [family, 'Very good.', 32],
@@ -42,11 +42,11 @@ test('first message', async ({ capture, t }) => {
   await capture(app.page, 'chat-empty');
 });
 
-test('earlier messages', async ({ capture, sql, t }) => {
+test('earlier messages', async ({ capture, runSql, t }) => {
   const entries = Array.from({ length: 60 }, (_, index) =>
     index % 2 ? [helper, 'እሺ፣ አመሰግናለሁ።', 60 - index] : [family, 'See you tomorrow.', 60 - index],
   );
-  await insertMessages(sql, connection, entries);
+  await insertMessages(runSql, connection, entries);
   await app.openChat(family);
   await app.getStatusIcons('read').last().hover();
   await app.page.route('**/messages*', (route) => route.abort());
@@ -56,8 +56,8 @@ test('earlier messages', async ({ capture, sql, t }) => {
   await capture(app.page, 'chat-earlier-messages', notice);
 });
 
-test('composer', async ({ capture, sql }) => {
-  await openConversation(sql);
+test('composer', async ({ capture, runSql }) => {
+  await openConversation(runSql);
   await app.composer.fill('ሰላም '.repeat(501));
   await capture(app.page, 'message-too-long');
 
@@ -65,8 +65,8 @@ test('composer', async ({ capture, sql }) => {
   await capture(app.page, 'message-with-phone-number');
 });
 
-test('delivery', async ({ api, capture, sql, t }) => {
-  await openConversation(sql);
+test('delivery', async ({ api, capture, runSql, t }) => {
+  await openConversation(runSql);
   await app.sendMessage('እሺ፣ አመሰግናለሁ።');
   await expect(app.getStatusIcons('sent')).toBeVisible();
   await app.setOffline(true);
@@ -82,8 +82,8 @@ test('delivery', async ({ api, capture, sql, t }) => {
   await capture(app.page, 'message-not-sent-options');
 });
 
-test('sharing first', async ({ capture, sql, t }) => {
-  await openConversation(sql);
+test('sharing first', async ({ capture, runSql, t }) => {
+  await openConversation(runSql);
   await capture(app.page, 'phone-1-neither-shared');
 
   await app.getButton('chat.phone.share').click();
@@ -96,12 +96,12 @@ test('sharing first', async ({ capture, sql, t }) => {
   await capture(app.page, 'phone-3-shared-by-me');
 });
 
-test('sharing second', async ({ api, capture, sql, t }) => {
-  await sql("UPDATE connections SET responded_at = now() - interval '2 days' WHERE id = $1", [
+test('sharing second', async ({ api, capture, runSql, t }) => {
+  await runSql("UPDATE connections SET responded_at = now() - interval '2 days' WHERE id = $1", [
     connection.id,
   ]);
   await postAction(api, family, 'share-phone');
-  await openConversation(sql);
+  await openConversation(runSql);
   await capture(app.page, 'phone-4-shared-by-other');
 
   await app.sharePhone();
@@ -121,9 +121,9 @@ test('sharing second', async ({ api, capture, sql, t }) => {
   await capture(app.page, 'phone-6-hidden-after-end');
 });
 
-test('other user leaves', async ({ api, capture, sql, t }) => {
-  await openConversation(sql);
-  await api.call(family, 'DELETE', '/me');
+test('other user leaves', async ({ api, capture, runSql, t }) => {
+  await openConversation(runSql);
+  await api.sendJson(family, 'DELETE', '/me');
   await expect(app.getText(t('chat.closed.deletedUser'))).toBeVisible();
   await capture(app.page, 'chat-deleted-user');
 });

@@ -46,12 +46,12 @@ test('unloaded lists', async ({ api, openApp, capture, t }) => {
   await capture(app.page, 'list-offline');
 });
 
-test('incoming', async ({ api, sql, openApp, capture, t }) => {
+test('incoming', async ({ api, runSql, openApp, capture, t }) => {
   const helper = await api.createHelper();
   const [, { connection }] = await createConnections(api, 2, (family, post) =>
     api.requestConnection(family, helper, post),
   );
-  await sql("UPDATE connections SET created_at = now() - interval '12 days' WHERE id = $1", [
+  await runSql("UPDATE connections SET created_at = now() - interval '12 days' WHERE id = $1", [
     connection.id,
   ]);
   const app = createChatPage(await openApp(helper), t);
@@ -76,21 +76,23 @@ test('sent', async ({ api, openApp, capture, t }) => {
   await capture(app.page, 'sent');
 });
 
-test('active and past', async ({ api, sql, openApp, capture, t }) => {
+test('active and past', async ({ api, runSql, openApp, capture, t }) => {
   const helper = await api.createHelper();
   const [unread, answered, , ended] = await createConnections(api, 4, (family, post) =>
     api.createActiveConnection(helper, family, post),
   );
-  await insertMessages(sql, unread.connection, [
+  await insertMessages(runSql, unread.connection, [
     [unread.family, 'Selam Almaz.', 6],
     [unread.family, 'Can we meet on Saturday morning?', 5],
   ]);
-  await sql('UPDATE messages SET read_at = NULL WHERE connection_id = $1', [unread.connection.id]);
-  await insertMessages(sql, answered.connection, [[helper, 'እሺ፣ አመሰግናለሁ።', 200]]);
-  await sql("UPDATE connections SET responded_at = now() - interval '9 days' WHERE id = $1", [
+  await runSql('UPDATE messages SET read_at = NULL WHERE connection_id = $1', [
+    unread.connection.id,
+  ]);
+  await insertMessages(runSql, answered.connection, [[helper, 'እሺ፣ አመሰግናለሁ።', 200]]);
+  await runSql("UPDATE connections SET responded_at = now() - interval '9 days' WHERE id = $1", [
     ended.connection.id,
   ]);
-  await api.call(helper, 'POST', `/connections/${ended.connection.id}/end`);
+  await api.sendJson(helper, 'POST', `/connections/${ended.connection.id}/end`);
   const app = createChatPage(await openApp(helper), t);
   await app.openList('active');
   await expect(app.getText(t('connections.views.past'))).toBeVisible();
@@ -101,7 +103,7 @@ test('active and past', async ({ api, sql, openApp, capture, t }) => {
   await capture(app.page, 'active');
 });
 
-test('Connect button', async ({ api, sql, openApp, capture, t }) => {
+test('Connect button', async ({ api, runSql, openApp, capture, t }) => {
   const helper = await api.createHelper();
   const [{ family, connection }] = await createConnections(api, 1, (requester, post) =>
     api.requestConnection(requester, helper, post),
@@ -118,10 +120,10 @@ test('Connect button', async ({ api, sql, openApp, capture, t }) => {
     app.getText(t('connections.request.incoming', { name: family.displayName })),
   );
 
-  await api.call(helper, 'POST', `/connections/${connection.id}/accept`);
+  await api.sendJson(helper, 'POST', `/connections/${connection.id}/accept`);
   await captureState('active', app.getButton('connections.connect.openChat'));
 
-  await api.call(helper, 'POST', `/connections/${connection.id}/end`);
+  await api.sendJson(helper, 'POST', `/connections/${connection.id}/end`);
   await captureState('available', app.getButton('connections.connect.label'));
 
   await app.setOffline(true);
@@ -131,18 +133,18 @@ test('Connect button', async ({ api, sql, openApp, capture, t }) => {
   await app.getButton('connections.connect.label').click();
   await captureState('sent', app.getText(t('connections.request.sent')));
 
-  await sql(
+  await runSql(
     `INSERT INTO connections (id, requester_id, recipient_id, state, created_at)
      SELECT gen_random_uuid(), $1, $2, 'withdrawn', now() FROM generate_series(1, 19)`,
     [helper.id, family.id],
   );
-  await sql(
+  await runSql(
     "UPDATE connections SET state = 'withdrawn' WHERE requester_id = $1 AND state = 'requested'",
     [helper.id],
   );
   await captureState('daily-limit', app.page.getByText(t('errors.connection_request_limit')));
 
-  await sql("UPDATE users SET verification = 'none', verified_at = NULL WHERE id = $1", [
+  await runSql("UPDATE users SET verification = 'none', verified_at = NULL WHERE id = $1", [
     helper.id,
   ]);
   await captureState('unverified', app.getText(t('connections.connect.unverified')));

@@ -10,16 +10,16 @@ const DEMO_PHONE_PREFIXES = ['+251911000', '+251922000'];
 const BOLE = { lat: 8.98, lng: 38.84 };
 
 /** Leaves only the demo people in the lists of `user`, because other tests' users all look alike. */
-const blockTestUsers = (sql, user) =>
-  sql(
+const blockTestUsers = (runSql, user) =>
+  runSql(
     `INSERT INTO blocks (blocker_id, blocked_id)
      SELECT $1, id FROM users WHERE id <> $1 AND left(phone, 10) <> ALL($2)`,
     [user.id, DEMO_PHONE_PREFIXES],
   );
 
-const openHelperHome = async ({ api, sql, openApp }) => {
+const openHelperHome = async ({ api, runSql, openApp }) => {
   const helper = await api.createHelper({ ...BOLE, services: ['cooking', 'childcare', 'laundry'] });
-  await blockTestUsers(sql, helper);
+  await blockTestUsers(runSql, helper);
   const page = await openApp(helper);
   await expect(getMatchCards(page).first()).toBeVisible();
   return page;
@@ -46,14 +46,14 @@ test('a first post', async ({ api, openApp, capture, t }) => {
   await capture(page, 'editor-07-unsaved-changes');
 });
 
-test("a family's Home", async ({ api, sql, openApp, capture, t }) => {
+test("a family's Home", async ({ api, runSql, openApp, capture, t }) => {
   const family = await api.createFamily(BOLE);
   const closedPost = await api.createPost(family, { services: ['eldercare'], liveIn: true });
-  await api.call(family, 'POST', `/posts/${closedPost.id}/close`);
+  await api.sendJson(family, 'POST', `/posts/${closedPost.id}/close`);
   const pausedPost = await api.createPost(family, { services: ['cleaning', 'laundry'] });
-  await api.call(family, 'POST', `/posts/${pausedPost.id}/pause`);
+  await api.sendJson(family, 'POST', `/posts/${pausedPost.id}/pause`);
   await api.createPost(family, BOLE);
-  await blockTestUsers(sql, family);
+  await blockTestUsers(runSql, family);
   const page = await openApp(family);
   await expect(getMatchCards(page).first()).toBeVisible();
   await capture(page, 'family-01-matches');
@@ -85,8 +85,8 @@ test('no matching helper', async ({ api, openApp, capture, t }) => {
   await capture(page, 'family-07-no-matches');
 });
 
-test("a helper's Home", async ({ api, sql, openApp, capture, t }) => {
-  const page = await openHelperHome({ api, sql, openApp });
+test("a helper's Home", async ({ api, runSql, openApp, capture, t }) => {
+  const page = await openHelperHome({ api, runSql, openApp });
   await capture(page, 'helper-01-jobs');
 
   await page.context().setOffline(true);
@@ -114,8 +114,8 @@ test("a helper's Home", async ({ api, sql, openApp, capture, t }) => {
   await capture(page, 'helper-08-no-jobs');
 });
 
-test('next page', async ({ api, sql, openApp, capture, t }) => {
-  const page = await openHelperHome({ api, sql, openApp });
+test('next page', async ({ api, runSql, openApp, capture, t }) => {
+  const page = await openHelperHome({ api, runSql, openApp });
   const nextPageUrl = '**/posts?cursor=*';
   const pendingRoutes = [];
   await page.route(nextPageUrl, (route) => pendingRoutes.push(route));
@@ -135,10 +135,10 @@ test('next page', async ({ api, sql, openApp, capture, t }) => {
   await capture(page, 'helper-10-next-page-error', retryButton);
 });
 
-test('listings under review', async ({ api, sql, openApp, capture, t }) => {
+test('listings under review', async ({ api, runSql, openApp, capture, t }) => {
   const helper = await api.createHelper({ ...BOLE, services: ['eldercare'] });
   await createReports(api, helper, 3);
-  await blockTestUsers(sql, helper);
+  await blockTestUsers(runSql, helper);
   const page = await openApp(helper);
   await expect(getMatchCards(page).first()).toBeVisible();
   await capture(page, 'helper-11-under-review');
@@ -148,8 +148,8 @@ test('listings under review', async ({ api, sql, openApp, capture, t }) => {
   await capture(page, 'post-05-under-review');
 });
 
-test('post detail', async ({ api, sql, openApp, capture, t }) => {
-  const page = await openHelperHome({ api, sql, openApp });
+test('post detail', async ({ api, runSql, openApp, capture, t }) => {
+  const page = await openHelperHome({ api, runSql, openApp });
   await getMatchCards(page).first().click();
   await expect(page.getByText(t('profile.match.title'))).toBeVisible();
   await capture(page, 'post-01-detail');

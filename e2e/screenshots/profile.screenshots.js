@@ -25,10 +25,12 @@ const pickPhoto = async (page, t, source) => {
   await expect(page.getByText(t('profile.photo.change'))).toBeVisible();
 };
 
-const createReview = async ({ api, sql }, { author, subject, ...review }) => {
+const createReview = async ({ api, runSql }, { author, subject, ...review }) => {
   const { id } = await api.createActiveConnection(author, subject);
-  await sql("UPDATE connections SET responded_at = now() - interval '2 days' WHERE id = $1", [id]);
-  await api.call(author, 'POST', '/reviews', { connectionId: id, ...review });
+  await runSql("UPDATE connections SET responded_at = now() - interval '2 days' WHERE id = $1", [
+    id,
+  ]);
+  await api.sendJson(author, 'POST', '/reviews', { connectionId: id, ...review });
 };
 
 const openTab = (page, name) => page.getByRole('tab', { name }).last().click();
@@ -139,12 +141,12 @@ test('own profile', async ({ api, openApp, capture, t }) => {
   await capture(page, 'detail-11-own');
 });
 
-test('helper detail', async ({ api, sql, openApp, capture, t }) => {
+test('helper detail', async ({ api, runSql, openApp, capture, t }) => {
   const { family, helper } = await createMatchingPair(api, {
     services: ['cooking', 'childcare', 'laundry'],
   });
   await createReview(
-    { api, sql },
+    { api, runSql },
     {
       author: await api.createFamily({ displayName: 'Selam Girma' }),
       subject: helper,
@@ -213,7 +215,7 @@ test('detail states', async ({ api, openApp, capture, t }) => {
   await capture(page, 'detail-09-error');
 
   await page.unrouteAll();
-  await api.call(helper, 'POST', '/blocks', { blockedId: family.id });
+  await api.sendJson(helper, 'POST', '/blocks', { blockedId: family.id });
   await pressButton(page, t('ui.retry'));
   await expect(page.getByText(t('ui.unavailable.title'))).toBeVisible();
   await capture(page, 'detail-10-unavailable');

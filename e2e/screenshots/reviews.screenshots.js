@@ -15,15 +15,15 @@ test('unavailable review', async ({ api, openAccount, captureState }) => {
   await app.selectChatAction(helper, 'review');
   await captureState(app, 'reviews.tooEarly.title', '01-too-early');
 
-  await api.call(family, 'POST', `/connections/${connection.id}/end`);
+  await api.sendJson(family, 'POST', `/connections/${connection.id}/end`);
   const helperApp = await openAccount(helper);
   await helperApp.selectChatAction(family, 'review');
   await captureState(helperApp, 'reviews.notAllowed', '02-not-allowed');
 });
 
-test('review form', async ({ api, sql, openAccount, captureState, t }) => {
+test('review form', async ({ api, runSql, openAccount, captureState, t }) => {
   const { family, helper, connection } = await createConnectedPair(api);
-  await setActiveHours(sql, connection, 25);
+  await setActiveHours(runSql, connection, 25);
   const app = await openAccount(family);
   await app.selectChatAction(helper, 'review');
   await captureState(app, 'reviews.form.starsHint', '03-empty');
@@ -44,7 +44,7 @@ test('review form', async ({ api, sql, openAccount, captureState, t }) => {
   await app.setOffline(true);
   await captureState(app, 'ui.offlineBar', '06-offline');
 
-  await sql("UPDATE reviews SET created_at = now() - interval '8 days' WHERE author_id = $1", [
+  await runSql("UPDATE reviews SET created_at = now() - interval '8 days' WHERE author_id = $1", [
     family.id,
   ]);
   await app.setOffline(false);
@@ -53,7 +53,7 @@ test('review form', async ({ api, sql, openAccount, captureState, t }) => {
   await captureState(app, 'reviews.locked', '07-locked');
 });
 
-test('review list', async ({ api, sql, openAccount, captureState }) => {
+test('review list', async ({ api, runSql, openAccount, captureState }) => {
   const helper = await api.createHelper();
   const app = await openAccount(helper);
   await app.openTab('me');
@@ -63,8 +63,8 @@ test('review list', async ({ api, sql, openAccount, captureState }) => {
   for (const { displayName, ...review } of REVIEWS) {
     const family = await api.createFamily({ displayName });
     const connection = await api.createActiveConnection(family, helper);
-    await setActiveHours(sql, connection, 25);
-    await api.call(family, 'POST', '/reviews', { connectionId: connection.id, ...review });
+    await setActiveHours(runSql, connection, 25);
+    await api.sendJson(family, 'POST', '/reviews', { connectionId: connection.id, ...review });
   }
   await app.page.reload();
   await app.openTab('me');

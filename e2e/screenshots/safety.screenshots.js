@@ -9,7 +9,7 @@ const REPORTS = [
   { displayName: 'Yonas Haile', reason: 'fraud', state: 'open' },
 ];
 
-test('safety centre', async ({ api, sql, openAccount, captureState }) => {
+test('safety centre', async ({ api, runSql, openAccount, captureState }) => {
   const helper = await api.createHelper();
   const app = await openAccount(helper);
   await app.openTab('safety');
@@ -20,12 +20,12 @@ test('safety centre', async ({ api, sql, openAccount, captureState }) => {
 
   for (const { displayName, reason, state } of REPORTS) {
     const { id: subjectId } = await api.createFamily({ displayName });
-    const { id } = await api.call(helper, 'POST', '/reports', {
+    const { id } = await api.sendJson(helper, 'POST', '/reports', {
       subjectId,
       reason,
       details: DETAILS,
     });
-    await sql('UPDATE reports SET state = $2 WHERE id = $1', [id, state]);
+    await runSql('UPDATE reports SET state = $2 WHERE id = $1', [id, state]);
   }
   await app.page.reload();
   await app.openTab('safety');

@@ -62,7 +62,7 @@ test('blocked users', async ({ api, openAccount, captureState }) => {
 
   for (const displayName of ['Yonas Haile', 'Woldemariam Gebreselassie']) {
     const { id: blockedId } = await api.createFamily({ displayName });
-    await api.call(helper, 'POST', '/blocks', { blockedId });
+    await api.sendJson(helper, 'POST', '/blocks', { blockedId });
   }
   await app.page.reload();
   await app.openSettings();

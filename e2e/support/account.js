@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { createChatPage } from './chat';
 
-export const setActiveHours = (sql, connection, hours) =>
-  sql('UPDATE connections SET responded_at = now() - make_interval(hours => $2) WHERE id = $1', [
+export const setActiveHours = (runSql, connection, hours) =>
+  runSql('UPDATE connections SET responded_at = now() - make_interval(hours => $2) WHERE id = $1', [
     connection.id,
     hours,
   ]);
@@ -12,7 +12,7 @@ export const setActiveHours = (sql, connection, hours) =>
 export const createReports = (api, subject, reporterCount) =>
   Promise.all(
     Array.from({ length: reporterCount }, async () =>
-      api.call(await api.createFamily(), 'POST', '/reports', {
+      api.sendJson(await api.createFamily(), 'POST', '/reports', {
         subjectId: subject.id,
         reason: 'fraud',
       }),

@@ -54,7 +54,7 @@ export const createUniqueName = (firstName) => `${firstName} ${createDigits(6)}`
 export const createIdNumber = (suffix = '1000') => `${createDigits(8)}${suffix}`;
 
 /** Arranges test data through the HTTP API. A user is `{id, phone, token, language, …}`. */
-export const createApi = ({ request, sql, language: defaultLanguage }) => {
+export const createApi = ({ request, runSql, language: defaultLanguage }) => {
   const sendRequest = async (user, method, route, options) => {
     const response = await request.fetch(`${process.env.E2E_API_URL}${route}`, {
       method,
@@ -66,7 +66,7 @@ export const createApi = ({ request, sql, language: defaultLanguage }) => {
     return body ? JSON.parse(body) : null;
   };
 
-  const call = (user, method, route, data) => sendRequest(user, method, route, { data });
+  const sendJson = (user, method, route, data) => sendRequest(user, method, route, { data });
 
   const getSignInCode = async (phone) =>
     (await sendRequest(null, 'GET', '/dev/sign-in-code', { params: { phone } })).code;
@@ -82,7 +82,7 @@ export const createApi = ({ request, sql, language: defaultLanguage }) => {
   // A moderator's decision takes effect at once, while the worker's takes seconds.
   const verifyUser = async (user) => {
     await submitVerification(user, user.idNumber);
-    await sql("UPDATE verifications SET result = 'pass' WHERE user_id = $1", [user.id]);
+    await runSql("UPDATE verifications SET result = 'pass' WHERE user_id = $1", [user.id]);
   };
 
   const createUser = async (role, defaultProfile, options = {}) => {
@@ -94,8 +94,8 @@ export const createApi = ({ request, sql, language: defaultLanguage }) => {
     } = options;
     const phone = createPhoneNumber();
     const profile = { ...defaultProfile, ...profileFields };
-    const registration = await call(null, 'POST', '/dev/sign-in', { phone });
-    const session = await call(registration, 'POST', '/users', { role, language });
+    const registration = await sendJson(null, 'POST', '/dev/sign-in', { phone });
+    const session = await sendJson(registration, 'POST', '/users', { role, language });
     const user = {
       id: session.user.id,
       token: session.token,
@@ -104,28 +104,28 @@ export const createApi = ({ request, sql, language: defaultLanguage }) => {
       phone,
       language,
     };
-    if (hasProfile) await call(user, 'PUT', '/me/profile', profile);
+    if (hasProfile) await sendJson(user, 'PUT', '/me/profile', profile);
     if (isVerified) await verifyUser(user);
     return user;
   };
 
   const requestConnection = (requester, recipient, post) =>
-    call(requester, 'POST', '/connections', { recipientId: recipient.id, jobPostId: post?.id });
+    sendJson(requester, 'POST', '/connections', { recipientId: recipient.id, jobPostId: post?.id });
 
   const createActiveConnection = async (requester, recipient, post) => {
     const { id } = await requestConnection(requester, recipient, post);
-    return call(recipient, 'POST', `/connections/${id}/accept`);
+    return sendJson(recipient, 'POST', `/connections/${id}/accept`);
   };
 
   return {
-    call,
+    sendJson,
     getSignInCode,
     submitVerification,
     /** Returns coordinates about 20 km or more from the users of every other test. */
-    findVacantLocation: async () => (await sql(VACANT_LOCATION_QUERY))[0],
+    findVacantLocation: async () => (await runSql(VACANT_LOCATION_QUERY))[0],
     createFamily: (options) => createUser('family', FAMILY_PROFILE, options),
     createHelper: (options) => createUser('helper', HELPER_PROFILE, options),
-    createPost: (family, fields) => call(family, 'POST', '/posts', { ...POST, ...fields }),
+    createPost: (family, fields) => sendJson(family, 'POST', '/posts', { ...POST, ...fields }),
     requestConnection,
     createActiveConnection,
   };

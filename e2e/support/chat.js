@@ -6,8 +6,8 @@ export const createConnectedPair = async (api) => {
 };
 
 /** Inserts `[sender, body, ageInMinutes]` entries as the first, already read messages of a chat. */
-export const insertMessages = (sql, connection, entries) =>
-  sql(
+export const insertMessages = (runSql, connection, entries) =>
+  runSql(
     `INSERT INTO messages
        (id, connection_id, sender_id, client_id, sequence_number, body, sent_at, read_at)
      SELECT gen_random_uuid(), $1, sender_id, gen_random_uuid(), sequence_number, body,

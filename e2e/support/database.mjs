@@ -12,7 +12,7 @@ export const getDatabaseUrl = (databaseName) => {
   return url.href;
 };
 
-export const runSql = async (databaseUrl, statement, parameters) => {
+export const queryDatabase = async (databaseUrl, statement, parameters) => {
   const client = new pg.Client({ connectionString: databaseUrl });
   await client.connect();
   try {

@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { createAccountPage } from './account';
 import { createApi } from './api';
-import { runSql } from './database.mjs';
+import { queryDatabase } from './database.mjs';
 import { getTranslator } from './translations';
 
 export { expect };
@@ -14,10 +14,11 @@ export const test = baseTest.extend({
 
   databaseUrl: process.env.E2E_DATABASE_URL,
 
-  sql: ({ databaseUrl }, provide) =>
-    provide((statement, parameters) => runSql(databaseUrl, statement, parameters)),
+  runSql: ({ databaseUrl }, provide) =>
+    provide((statement, parameters) => queryDatabase(databaseUrl, statement, parameters)),
 
-  api: ({ request, sql, language }, provide) => provide(createApi({ request, sql, language })),
+  api: ({ request, runSql, language }, provide) =>
+    provide(createApi({ request, runSql, language })),
 
   /** `openApp(user, query)` opens a new browser context; see mobile/dev/preview-options.js. */
   openApp: async ({ browser, language }, provide) => {

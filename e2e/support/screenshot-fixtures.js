@@ -13,7 +13,7 @@ const LAYOUT_DELAY_MS = 400;
 const FONT_SCALE = process.env.FONT_SCALE;
 // A browser has no system font size. This enlarges text, but not icons or text inside a graphic.
 const FONT_SCALE_STYLE = `
-  div[dir="auto"]:not([style*="Ionicons" i], [role="img"] *), input, textarea { zoom: ${FONT_SCALE} }
+  :is(div, h1)[dir="auto"]:not([style*="Ionicons" i], [role="img"] *), input, textarea { zoom: ${FONT_SCALE} }
 `;
 
 export const test = baseTest.extend({
