@@ -1,7 +1,7 @@
-import am from '../../mobile/locales/am';
-import en from '../../mobile/locales/en';
-import om from '../../mobile/locales/om';
-import ti from '../../mobile/locales/ti';
+import am from '../../mobile/locales/am.json';
+import en from '../../mobile/locales/en.json';
+import om from '../../mobile/locales/om.json';
+import ti from '../../mobile/locales/ti.json';
 
 const TRANSLATIONS = { am, om, ti };
 // The app's name, and the label that is printed on the ID card.

@@ -1,9 +1,9 @@
 import { createInstance } from 'i18next';
 
-import am from '../../mobile/locales/am';
-import en from '../../mobile/locales/en';
-import om from '../../mobile/locales/om';
-import ti from '../../mobile/locales/ti';
+import am from '../../mobile/locales/am.json';
+import en from '../../mobile/locales/en.json';
+import om from '../../mobile/locales/om.json';
+import ti from '../../mobile/locales/ti.json';
 
 const i18n = createInstance();
 

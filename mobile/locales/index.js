@@ -4,10 +4,10 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import am from './am';
-import en from './en';
-import om from './om';
-import ti from './ti';
+import am from './am.json';
+import en from './en.json';
+import om from './om.json';
+import ti from './ti.json';
 import { FALLBACK_LANGUAGE } from '../constants/languages';
 
 const resources = {

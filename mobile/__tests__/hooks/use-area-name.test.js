@@ -3,7 +3,7 @@ import { renderHook } from '@testing-library/react-native';
 import { AREAS } from '../../constants/areas';
 import { useAreaName } from '../../hooks/use-area-name';
 import { i18n } from '../../locales';
-import englishAreaNames from '../../locales/en/areas.json';
+import en from '../../locales/en.json';
 
 describe('useAreaName', () => {
   it.each([
@@ -20,6 +20,6 @@ describe('useAreaName', () => {
   });
 
   it('has a translation key for each listed area', () => {
-    expect(Object.keys(englishAreaNames)).toEqual(AREAS.map(({ name }) => name));
+    expect(Object.keys(en.areas)).toEqual(AREAS.map(({ name }) => name));
   });
 });

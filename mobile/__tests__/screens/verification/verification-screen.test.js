@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import openapi from '../../../../server/openapi.json';
 import { QUERY_KEYS } from '../../../constants/query-keys';
-import en from '../../../locales/en/verification.json';
+import en from '../../../locales/en.json';
 import VerificationScreen from '../../../screens/verification/verification-screen';
 import { queryClient } from '../../../services/query-client';
 import { useAuthStore } from '../../../stores/auth-store';
@@ -131,7 +131,7 @@ describe('rejected', () => {
     async (reason) => {
       await renderVerification(createRejectedStatus({ reason }));
 
-      expect(await screen.findByText(en.reasons[reason].message)).toBeOnTheScreen();
+      expect(await screen.findByText(en.verification.reasons[reason].message)).toBeOnTheScreen();
       expect(screen.queryAllByText(/^verification\./)).toEqual([]);
     },
   );
