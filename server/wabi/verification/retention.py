@@ -3,7 +3,7 @@
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wabi.core.clock import get_current_time
@@ -60,8 +60,10 @@ async def delete_orphaned_images(resources: Resources) -> None:
     """Delete the files of submissions that failed between storing an image and their commit."""
     image_store = ImageStore(resources.settings)
     stored_submissions = await image_store.list_stored_submissions()
+    stored_ids = literal([submission.id for submission in stored_submissions], ARRAY(Uuid()))
     async with resources.database.open_transaction() as session:
-        known_ids = set(await session.scalars(select(Verification.id).where(HAS_IMAGES)))
+        query = select(Verification.id).where(Verification.id == any_(stored_ids))
+        known_ids = set(await session.scalars(query))
     for submission in stored_submissions:
         if submission.id in known_ids:
             continue
