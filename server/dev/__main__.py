@@ -4,6 +4,7 @@ import asyncio
 import logging
 import signal
 import sys
+from contextlib import suppress
 
 import psycopg
 import uvicorn
@@ -37,7 +38,7 @@ def main() -> None:
     logging.getLogger("uvicorn").setLevel(logging.WARNING)
     # SIGTERM must unwind the stack as Ctrl-C does, or the Celery processes would be left running.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
-    with run_celery(*WORKER_ARGUMENTS), run_celery("beat"):
+    with suppress(KeyboardInterrupt), run_celery(*WORKER_ARGUMENTS), run_celery("beat"):
         uvicorn.run(
             "dev.api:app", host=settings.api_host, port=settings.api_port, **UVICORN_OPTIONS
         )
