@@ -10,6 +10,7 @@ import Icon from '../ui/icon';
 import IconTile from '../ui/icon-tile';
 import SelectSheet from '../ui/select-sheet';
 import Text from '../ui/text';
+import WrappingRow from '../ui/wrapping-row';
 
 const PostSelector = ({ posts, selectedPost, onSelect }) => {
   const { t } = useTranslation();
@@ -34,7 +35,12 @@ const PostSelector = ({ posts, selectedPost, onSelect }) => {
         <IconTile service={selectedPost.services[0]} />
         <View style={styles.labels}>
           <Text variant="label">{selectedTitle}</Text>
-          <Text variant="caption">{`${selectedSchedule} · ${formatBudget(selectedPost)}`}</Text>
+          <WrappingRow style={styles.terms}>
+            <Text variant="caption">{selectedSchedule}</Text>
+            <Text variant="caption" weight="semibold">
+              {formatBudget(selectedPost)}
+            </Text>
+          </WrappingRow>
         </View>
         <Icon name="chevron-down" size={18} color="textSecondary" />
       </Card>
@@ -57,6 +63,7 @@ const PostSelector = ({ posts, selectedPost, onSelect }) => {
 const styles = StyleSheet.create({
   selector: { alignItems: 'center', flexDirection: 'row', padding: SPACING.md },
   labels: { flex: 1 },
+  terms: { rowGap: 0 },
 });
 
 export default PostSelector;
