@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import AccessibleView from '../ui/accessible-view';
 import Icon from '../ui/icon';
 
 const ICONS = {
@@ -15,9 +15,9 @@ const StatusIcon = ({ status, color, readColor }) => {
   const statusColors = { queued: color, sent: color, read: readColor, refused: 'dangerText' };
 
   return (
-    <View accessible role="img" aria-label={t(`chat.status.${status}`)}>
+    <AccessibleView role="img" aria-label={t(`chat.status.${status}`)}>
       <Icon name={ICONS[status]} size={15} color={statusColors[status]} />
-    </View>
+    </AccessibleView>
   );
 };
 

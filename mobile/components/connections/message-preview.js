@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getMessageStatus } from '../../utils/chat-rows';
 import StatusIcon from '../chat/status-icon';
+import AccessibleView from '../ui/accessible-view';
 import CountBadge from '../ui/count-badge';
 import Text from '../ui/text';
 
@@ -29,9 +30,9 @@ const MessagePreview = ({ connection: { otherUser, unreadCount }, message }) => 
         {message.body}
       </Text>
       {unreadCount > 0 && (
-        <View accessible role="img" aria-label={t('connections.row.unread', { unreadCount })}>
+        <AccessibleView role="img" aria-label={t('connections.row.unread', { unreadCount })}>
           <CountBadge count={unreadCount} />
-        </View>
+        </AccessibleView>
       )}
     </View>
   );

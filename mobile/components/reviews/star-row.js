@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { STAR_VALUES } from '../../constants/reviews';
+import AccessibleView from '../ui/accessible-view';
 import Icon from '../ui/icon';
 
 const getIconName = (stars, starValue) => {
@@ -15,11 +16,11 @@ const StarRow = ({ stars, size = 15 }) => {
   const { t } = useTranslation();
 
   return (
-    <View accessible role="img" aria-label={t('reviews.starCount', { stars })} style={styles.row}>
+    <AccessibleView role="img" aria-label={t('reviews.starCount', { stars })} style={styles.row}>
       {STAR_VALUES.map((starValue) => (
         <Icon key={starValue} name={getIconName(stars, starValue)} size={size} color="star" />
       ))}
-    </View>
+    </AccessibleView>
   );
 };
 

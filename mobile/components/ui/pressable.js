@@ -1,13 +1,18 @@
+import { createContext } from 'react';
 import { Pressable as NativePressable, StyleSheet } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
 
+export const InsidePressableContext = createContext(false);
+
 const Pressable = ({ role = 'button', style, ...pressableProps }) => (
-  <NativePressable
-    role={role}
-    style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-    {...pressableProps}
-  />
+  <InsidePressableContext value>
+    <NativePressable
+      role={role}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  </InsidePressableContext>
 );
 
 const styles = StyleSheet.create({

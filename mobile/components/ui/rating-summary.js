@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import AccessibleView from './accessible-view';
 import Icon from './icon';
 import Text from './text';
 import { SPACING } from '../../constants/theme';
@@ -19,8 +20,7 @@ const RatingSummary = ({ average, count }) => {
   const formattedAverage = average.toFixed(1);
 
   return (
-    <View
-      accessible
+    <AccessibleView
       role="img"
       aria-label={t('ui.rating.label', { average: formattedAverage, reviewCount: count })}
       style={styles.row}
@@ -28,7 +28,7 @@ const RatingSummary = ({ average, count }) => {
       <Icon name="star" size={14} color="star" />
       <Text variant="label">{formattedAverage}</Text>
       <Text variant="secondary">{`(${count})`}</Text>
-    </View>
+    </AccessibleView>
   );
 };
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+import AccessibleView from './accessible-view';
 import Text from './text';
 import { useAnimatedNumber } from './use-animated-number';
 import { DURATIONS_MS } from '../../constants/theme';
@@ -24,8 +25,7 @@ const ScoreRing = ({ score, size = VIEW_BOX_SIZE }) => {
   }));
 
   return (
-    <View
-      accessible
+    <AccessibleView
       role="img"
       aria-label={t('ui.matchScore', { score })}
       style={[styles.container, { height: size, width: size }]}
@@ -52,7 +52,7 @@ const ScoreRing = ({ score, size = VIEW_BOX_SIZE }) => {
           %
         </Text>
       </Text>
-    </View>
+    </AccessibleView>
   );
 };
 
