@@ -19,10 +19,11 @@ const App = ({ platform }) => {
   return (
     <AppProviders platform={platform}>
       <AppLock>
-        <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardCachedData}>
-          <RootNavigator />
-        </ErrorBoundary>
-        <ToastHost />
+        <ToastHost>
+          <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardCachedData}>
+            <RootNavigator />
+          </ErrorBoundary>
+        </ToastHost>
       </AppLock>
     </AppProviders>
   );

@@ -75,15 +75,16 @@ export const renderScreen = async (
 
   await renderAsync(
     <AppProviders platform={platform}>
-      <NavigationContainer ref={navigationRef} initialState={{ routes }}>
-        <Stack.Navigator>
-          <Stack.Screen name="Subject" component={SubjectScreen} />
-          {STUBBED_ROUTE_NAMES.map((name) => (
-            <Stack.Screen key={name} name={name} component={StubScreen} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
-      <ToastHost />
+      <ToastHost>
+        <NavigationContainer ref={navigationRef} initialState={{ routes }}>
+          <Stack.Navigator>
+            <Stack.Screen name="Subject" component={SubjectScreen} />
+            {STUBBED_ROUTE_NAMES.map((name) => (
+              <Stack.Screen key={name} name={name} component={StubScreen} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </ToastHost>
     </AppProviders>,
   );
   return { user: setUpUser(), platform };

@@ -1,72 +1,49 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCallback, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 
-import Icon from './icon';
-import Text from './text';
-import { DURATIONS_MS, RADII, SPACING } from '../../constants/theme';
-import { ColorSchemeContext, useTheme } from '../../hooks/use-theme';
+import Toast from './toast';
+import { ToastOutletContext } from './toast-outlet';
+import { DURATIONS_MS } from '../../constants/theme';
 import { hideToast, useToastStore } from '../../stores/toast-store';
 
 const TOAST_DURATION_MS = 4000;
 
-/** Toasts appear at the top, where neither the keyboard nor a screen's main action is. */
-const ToastHost = () => {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+/**
+ * Draws the toast above `children`, or in the ToastOutlet of their top overlay. The toast remounts
+ * when it moves, so its announcement, timer and entrance animation are kept here.
+ */
+const ToastHost = ({ children }) => {
   const toast = useToastStore((state) => state.toast);
+  const entranceProgress = useSharedValue(0);
+  const [outletIds, setOutletIds] = useState([]);
+
+  const registerOutlet = useCallback((outletId) => {
+    setOutletIds((ids) => [...ids, outletId]);
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, []);
 
   useEffect(() => {
     if (!toast) return undefined;
 
     AccessibilityInfo.announceForAccessibility(toast.message);
+    entranceProgress.set(withTiming(1, { duration: DURATIONS_MS.medium }));
     const timer = setTimeout(hideToast, TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+    return () => {
+      clearTimeout(timer);
+      entranceProgress.set(0);
+    };
+  }, [entranceProgress, toast]);
 
-  if (!toast) return null;
+  const topOutletId = outletIds.at(-1);
+  const toastElement = toast && <Toast {...toast} entranceProgress={entranceProgress} />;
 
   return (
-    <View style={[styles.host, { top: insets.top + SPACING.sm }]}>
-      <Animated.View
-        key={toast.message}
-        entering={FadeInUp.duration(DURATIONS_MS.medium)}
-        style={[styles.toast, { backgroundColor: colors.inverse }]}
-      >
-        <ColorSchemeContext value="dark">
-          <Icon
-            name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
-            color={toast.isError ? 'danger' : 'primary'}
-          />
-          <Text variant="label" weight="medium" style={styles.message}>
-            {toast.message}
-          </Text>
-        </ColorSchemeContext>
-      </Animated.View>
-    </View>
+    <ToastOutletContext value={{ registerOutlet, topOutletId, toastElement }}>
+      {children}
+      {!topOutletId && toastElement}
+    </ToastOutletContext>
   );
 };
-
-const styles = StyleSheet.create({
-  host: {
-    alignItems: 'center',
-    left: SPACING.lg,
-    pointerEvents: 'none',
-    position: 'absolute',
-    right: SPACING.lg,
-  },
-  toast: {
-    alignItems: 'center',
-    borderRadius: RADII.lg,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.24)',
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  message: { flexShrink: 1 },
-});
 
 export default ToastHost;
