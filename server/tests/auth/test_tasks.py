@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from wabi.auth.sessions import SESSION_LIFETIME
 from wabi.auth.tasks import delete_expired_credentials
 
 
@@ -20,3 +21,15 @@ async def test_keeps_a_current_session(client, resources, factory):
     await delete_expired_credentials(resources)
 
     assert (await client.get("/me", headers=user.headers)).status_code == 200
+
+
+async def test_deletes_expired_sessions_without_waiting_for_a_locked_one(
+    resources, family, helper, sql, advance_time
+):
+    advance_time(SESSION_LIFETIME)
+
+    with sql.transaction():
+        sql.execute("SELECT FROM auth_sessions WHERE user_id = %s FOR UPDATE", [helper.id])
+        await delete_expired_credentials(resources)
+
+    assert sql.execute("SELECT user_id FROM auth_sessions").fetchall() == [(helper.id,)]

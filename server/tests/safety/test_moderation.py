@@ -1,28 +1,18 @@
 """Runs the statements of docs/moderation.md on a plain connection, as a moderator does."""
 
-import re
-from pathlib import Path
-
 import psycopg
 import pytest
 
 from tests.support.listings import list_matched_helper_ids
+from tests.support.moderation_guide import build_statement
 from tests.support.own_user import get_own_user, get_rating
 from tests.support.sockets import open_socket
 from tests.support.verification import BORDERLINE_ID_NUMBER
 
-MODERATION_GUIDE = (Path(__file__).parents[3] / "docs" / "moderation.md").read_text("utf-8")
-
 
 @pytest.fixture
 def run_statement(sql):
-    """Run the SQL block below a heading of the guide, with its `<values>` replaced."""
-
-    def run(heading, **values):
-        template = re.search(rf"### {heading}\n.*?```sql\n(.*?)```", MODERATION_GUIDE, re.S)[1]
-        return sql.execute(re.sub(r"<(\w+)>", lambda match: str(values[match[1]]), template))
-
-    return run
+    return lambda heading, **values: sql.execute(build_statement(heading, **values))
 
 
 @pytest.fixture

@@ -7,13 +7,16 @@ from wabi.core.clock import get_current_time
 from wabi.core.errors import UnauthorizedError
 from wabi.notifications.models import DeviceToken
 from wabi.notifications.schemas import DeviceTokenInput
+from wabi.users.guards import lock_users
 
 
 async def register_device_token(
     session: AsyncSession, *, auth_session: AuthSession, request: DeviceTokenInput
 ) -> None:
     """Replace the token of `auth_session`, taking it from the phone's previous user if need be."""
-    # The lock serialises this with a sign-out, and with a second registration.
+    # The user comes first, because a phone change locks the user and then deletes the sessions.
+    await lock_users(session, caller=auth_session.user)
+    # This lock serialises the registration with a sign-out.
     lock_query = select(AuthSession.id).filter_by(id=auth_session.id).with_for_update()
     if await session.scalar(lock_query) is None:
         raise UnauthorizedError("The bearer token is revoked")

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wabi.connections.closing import close_connections
@@ -28,6 +28,7 @@ ERASED_VERIFICATION_VALUES = {
 
 
 async def delete_account(session: AsyncSession, *, resources: Resources, user: User) -> None:
+    await _lock_moderated_records(session, user.id)
     await lock_users(session, caller=user)
     await close_connections(session, user_id=user.id)
     await _erase_records(session, user.id)
@@ -39,6 +40,19 @@ async def delete_account(session: AsyncSession, *, resources: Resources, user: U
     # Before the commit: if the store fails, the account still exists and the user can retry.
     await ImageStore(resources.settings).delete_user_images(user.id)
     await resources.storage.delete_path(build_photo_directory(user.id))
+
+
+async def _lock_moderated_records(session: AsyncSession, user_id: UUID) -> None:
+    """Follow the lock order of a moderator's UPDATE: the record, then its trigger's user.
+
+    An unconfirmed submission is left out, because its routes lock the user first.
+    """
+    queries = (
+        select(Verification.id).filter_by(user_id=user_id, requires_issuer_code=False),
+        select(Review.id).filter_by(author_id=user_id),
+    )
+    for query in queries:
+        await session.execute(query.order_by("id").with_for_update())
 
 
 async def _erase_records(session: AsyncSession, user_id: UUID) -> None:

@@ -1,4 +1,4 @@
-"""Row locks. A trigger on `verifications` updates the user, so the user is always locked first.
+"""Row locks. A trigger on `verifications` updates the user, so these lock the user first.
 
 A moderator's UPDATE locks in the opposite order. Waiting for its row would therefore deadlock.
 """
