@@ -16,6 +16,10 @@ from wabi.production import load_settings, load_settings_and_adapters
 from wabi.serving import UVICORN_OPTIONS
 from wabi.verification.export import export_images
 
+# uvicorn kills a process that does not answer in time, and a new one answers only after its
+# imports. On a busy machine they take longer than the default of 5 seconds.
+PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 60
+
 
 @click.group(context_settings={"show_default": True})
 def run_command() -> None:
@@ -56,6 +60,7 @@ def serve_api(host: str, port: int, process_count: int, trusted_proxies: str) ->
         host=host,
         port=port,
         workers=process_count,
+        timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS,
         forwarded_allow_ips=trusted_proxies,
         **UVICORN_OPTIONS,
     )
