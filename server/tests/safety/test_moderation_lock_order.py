@@ -172,3 +172,18 @@ async def test_moving_an_account_during_a_request_that_locks_both_accounts(
 
     assert response.json()["error"] == "verification_required"
     assert (await get_own_user(client, old_account))["error"] == "invalid_token"
+
+
+async def test_moving_an_account_revokes_a_concurrent_sign_in_with_its_old_number(
+    client, helper, sms_sender, interleave_operations, run_statement, sql
+):
+    await client.post("/auth/request-code", json={"phone": helper.phone})
+    credentials = {"phone": helper.phone, "code": sms_sender.get_code(helper.phone)}
+
+    await interleave_operations(
+        run_statement("Move an account to a new number", user_id=helper.id, phone="+251911234567"),
+        client.post("/auth/verify", json=credentials),
+        lock_query="SELECT FROM auth_sessions FOR UPDATE",
+    )
+
+    assert sql.execute("SELECT id FROM auth_sessions").fetchall() == []

@@ -31,7 +31,7 @@ async def sign_in(
     sign_in_code = await check_code(
         session, settings=settings, phone=request.phone, code=request.code
     )
-    user = await _find_user(session, request.phone)
+    user = await _lock_phone_holder(session, request.phone)
     if user is not None and _is_idle(user):
         if request.detach_account:
             user.phone = None
@@ -43,7 +43,7 @@ async def sign_in(
 
 async def issue_token(session: AsyncSession, *, settings: Settings, phone: str) -> SignInResponse:
     """Sign in the holder of a confirmed `phone`, or start their registration."""
-    user = await _find_user(session, phone)
+    user = await _lock_phone_holder(session, phone)
     if user is None:
         token = await _start_registration(session, settings, phone)
         return SignInResponse(token=token, user=None, is_new=True)
@@ -61,7 +61,7 @@ async def register_user(
     )
     if phone is None:
         raise UnauthorizedError("The registration token has been used or replaced")
-    if await _find_user(session, phone):
+    if await _lock_phone_holder(session, phone):
         raise UnauthorizedError("The phone number of the registration token has an account")
     user = User(role=request.role, language=request.language, phone=phone)
     session.add(user)
@@ -69,8 +69,9 @@ async def register_user(
     return SessionResponse(token=session_token, user=await build_own_user(session, user=user))
 
 
-async def _find_user(session: AsyncSession, phone: str) -> User | None:
-    return await session.scalar(select(User).where(User.phone == phone))
+async def _lock_phone_holder(session: AsyncSession, phone: str) -> User | None:
+    """Wait for a concurrent phone change, which would not revoke a session started after it."""
+    return await session.scalar(select(User).filter_by(phone=phone).with_for_update(key_share=True))
 
 
 def _is_idle(user: User) -> bool:
