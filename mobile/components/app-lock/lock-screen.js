@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,8 @@ const disableBackButton = () => {
 const LockScreen = ({ onUnlock }) => {
   const { t } = useTranslation();
   const { showPrompt, hasFailed } = useUnlockPrompt(onUnlock);
+  // This screen covers toasts.
+  const [dialError, setDialError] = useState(null);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -29,8 +31,9 @@ const LockScreen = ({ onUnlock }) => {
   const footer = (
     <>
       {hasFailed && <Banner tone="danger" message={t('settings.appLock.failed')} />}
+      {dialError && <Banner tone="danger" message={dialError} />}
       <Button icon="finger-print" label={t('settings.appLock.unlock')} onPress={showPrompt} />
-      <PoliceButton variant="dangerOutline" />
+      <PoliceButton variant="dangerOutline" onError={setDialError} />
     </>
   );
 

@@ -4,10 +4,10 @@ import { HELP_LINES } from '../../constants/safety';
 import { useDialNumber } from '../../hooks/use-dial-number';
 import Button from '../ui/button';
 
-const PoliceButton = (buttonProps) => {
+const PoliceButton = ({ onError, ...buttonProps }) => {
   const { t } = useTranslation();
   const { number } = HELP_LINES.police;
-  const dialNumber = useDialNumber(number);
+  const dialNumber = useDialNumber(number, onError);
 
   return (
     <Button

@@ -100,6 +100,15 @@ describe('while locked', () => {
     expect(platform.system.dialNumber).toHaveBeenCalledWith('991');
   });
 
+  it('says that the device has no dialler', async () => {
+    const { user, platform } = await renderLock();
+    platform.system.dialNumber.mockResolvedValue(false);
+
+    await user.press(getButton('Police 991'));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/This device cannot call/);
+  });
+
   it.each(['inactive', 'background'])(
     'does not repeat a prompt that made the app %s',
     async (appState) => {
