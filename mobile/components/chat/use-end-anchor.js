@@ -9,7 +9,7 @@ const END_TOLERANCE = 48;
 export const useEndAnchor = () => {
   const listRef = useRef(null);
   const isAnchoredRef = useRef(true);
-  const lastOffsetRef = useRef(0);
+  const lastScrollRef = useRef({ offset: 0, endOffset: 0 });
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [overflowsTop, setOverflowsTop] = useState(false);
 
@@ -24,12 +24,17 @@ export const useEndAnchor = () => {
   };
 
   const trackScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const offset = contentOffset.y;
+    const endOffset = contentSize.height - layoutMeasurement.height;
+    const distanceToEnd = endOffset - offset;
+    // A resize of the list or of its content also reduces the offset, but it changes `endOffset`.
+    const lastScroll = lastScrollRef.current;
+    const hasScrolledUp = offset < lastScroll.offset && endOffset === lastScroll.endOffset;
     if (distanceToEnd <= END_TOLERANCE) isAnchoredRef.current = true;
-    else if (contentOffset.y < lastOffsetRef.current) isAnchoredRef.current = false;
-    lastOffsetRef.current = contentOffset.y;
+    else if (hasScrolledUp) isAnchoredRef.current = false;
+    lastScrollRef.current = { offset, endOffset };
     setIsFarFromEnd(distanceToEnd > layoutMeasurement.height);
-    setOverflowsTop(contentOffset.y > 0);
+    setOverflowsTop(offset > 0);
   };
 
   const listProps = {
