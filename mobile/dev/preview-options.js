@@ -11,6 +11,12 @@ export const isDenied = (feature) => getList('denied').includes(feature);
 /** `?unavailable=camera,location,map,biometrics` simulates a device without the feature. */
 export const isUnavailable = (feature) => getList('unavailable').includes(feature);
 
+/** `?fontScale=1.5` simulates a larger system font. */
+export const fontScale = Number(query.get('fontScale') ?? 1);
+
+/** `?keyboard=true` simulates a keyboard that covers the app while a field has the focus. */
+export const hasKeyboard = query.has('keyboard');
+
 /** `?signInAs=<E.164 phone>&language=am` apply to one launch, so a reload keeps later changes. */
 export const consumeLaunchOptions = () => {
   const launchOptions = { signInAs: query.get('signInAs'), language: query.get('language') };

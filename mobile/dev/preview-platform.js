@@ -1,6 +1,9 @@
 import FakeCameraView from './adapters/fake-camera-view';
+import { fakeFontScaling } from './adapters/fake-font-scaling';
 import { deleteFile, createUploadPart, encodeJpeg, renderScene } from './adapters/fake-images';
+import { fakeKeyboard } from './adapters/fake-keyboard';
 import FakeMapView from './adapters/fake-map-view';
+import FakeRefreshControl from './adapters/fake-refresh-control';
 import FakeTimePicker from './adapters/fake-time-picker';
 import { PORTRAIT_SCENE } from './adapters/scenes';
 import { apiUrl, isDenied, isUnavailable } from './preview-options';
@@ -68,6 +71,9 @@ export const previewPlatform = {
   map: { isAvailable: !isUnavailable('map'), View: FakeMapView },
   location: { getCurrentCoordinates },
   TimePicker: FakeTimePicker,
+  RefreshControl: FakeRefreshControl,
+  keyboard: fakeKeyboard,
+  fontScaling: fakeFontScaling,
   biometrics: {
     authenticate: async () => {
       if (isUnavailable('biometrics')) return 'unavailable';

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import CountBadge from '../components/ui/count-badge';
+import FontScaleLimit from '../components/ui/font-scale-limit';
 import Icon from '../components/ui/icon';
 import Pressable from '../components/ui/pressable';
 import Text from '../components/ui/text';
@@ -13,9 +14,6 @@ const ICONS_BY_ROUTE = {
   Safety: 'shield',
   Me: 'person-circle',
 };
-
-// Four labels share one row, so they cannot grow as much as the text of a screen.
-const MAX_LABEL_SCALE = 1.2;
 
 const TabItem = ({ icon, options, isSelected, onPress }) => (
   <Pressable
@@ -38,7 +36,6 @@ const TabItem = ({ icon, options, isSelected, onPress }) => (
       weight={isSelected ? 'semibold' : 'medium'}
       color={isSelected ? 'primaryText' : 'textTertiary'}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_LABEL_SCALE}
     >
       {options.title}
     </Text>
@@ -63,15 +60,17 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
         { paddingBottom: insets.bottom },
       ]}
     >
-      {state.routes.map((route, index) => (
-        <TabItem
-          key={route.key}
-          icon={ICONS_BY_ROUTE[route.name]}
-          options={descriptors[route.key].options}
-          isSelected={index === state.index}
-          onPress={() => selectTab(route)}
-        />
-      ))}
+      <FontScaleLimit>
+        {state.routes.map((route, index) => (
+          <TabItem
+            key={route.key}
+            icon={ICONS_BY_ROUTE[route.name]}
+            options={descriptors[route.key].options}
+            isSelected={index === state.index}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </FontScaleLimit>
     </View>
   );
 };

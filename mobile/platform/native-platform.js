@@ -1,9 +1,12 @@
 import Constants from 'expo-constants';
+import { RefreshControl } from 'react-native';
 
 import { appSwitcher } from './app-switcher';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
+import { fontScaling } from './font-scaling';
 import { images } from './images';
+import { keyboard } from './keyboard';
 import { location } from './location';
 import { map } from './map';
 import { createNetwork } from './network';
@@ -23,12 +26,15 @@ export const nativePlatform = {
   appSwitcher,
   biometrics,
   camera,
+  fontScaling,
   images,
+  keyboard,
   location,
   map,
   network: createNetwork(apiUrl),
   photoPicker,
   push,
+  RefreshControl,
   secureStore,
   system,
   systemPrompt,

@@ -1,5 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
+
+import { fontScaling } from '../../platform/font-scaling';
+import { keyboard } from '../../platform/keyboard';
 
 const GRANTED_PERMISSION = { status: 'granted', canAskAgain: true };
 const PHOTO = { uri: 'file:///photo.jpg', width: 1200, height: 1600 };
@@ -51,6 +54,9 @@ export const createFakePlatform = () => ({
     getCurrentCoordinates: mockAsync({ status: 'located', coordinates: { lat: 8.99, lng: 38.79 } }),
   },
   TimePicker: (props) => <View testID="time-picker" {...props} />,
+  RefreshControl,
+  keyboard: { ...keyboard, isOpen: jest.fn(() => false), dismiss: mockAsync() },
+  fontScaling,
   biometrics: { authenticate: mockAsync('success') },
   appSwitcher: { setCoverEnabled: mockAsync() },
   systemPrompt: { isOpen: jest.fn(() => false) },

@@ -6,6 +6,7 @@ import { START_TIME } from './clock';
 import { installFakeWebSocket } from './fake-web-socket';
 import { mockApi } from './mock-api';
 import { mockAppState } from './mock-app-state';
+import { resetWindow } from './mock-window';
 import { clearCache } from '../../services/cache-persistence';
 import { queryClient } from '../../services/query-client';
 import { useAuthStore } from '../../stores/auth-store';
@@ -25,6 +26,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: START_TIME });
   installFakeWebSocket();
   mockAppState();
+  resetWindow();
 });
 
 afterEach(async () => {

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useScaledWindow } from '../../hooks/use-scaled-window';
 import IconTile from '../ui/icon-tile';
 import Text from '../ui/text';
 
@@ -8,8 +9,7 @@ import Text from '../ui/text';
 const MIN_ICON_WINDOW_HEIGHT = 700;
 
 const AuthHeading = ({ icon, title, message, children }) => {
-  const { height, fontScale } = useWindowDimensions();
-  const hasRoomForIcon = height / fontScale >= MIN_ICON_WINDOW_HEIGHT;
+  const hasRoomForIcon = useScaledWindow().height >= MIN_ICON_WINDOW_HEIGHT;
 
   return (
     <View style={styles.heading}>

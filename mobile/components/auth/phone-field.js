@@ -6,6 +6,7 @@ import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 import { normalizePhoneNumber } from '../../utils/phone-number';
 import FieldMessage from '../ui/field-message';
+import FontScaleLimit from '../ui/font-scale-limit';
 import Icon from '../ui/icon';
 import Input from '../ui/input';
 import Text from '../ui/text';
@@ -30,27 +31,29 @@ const PhoneField = ({ control, name, onSubmit }) => {
   return (
     <View style={styles.field}>
       <Text variant="label">{t('auth.signIn.phoneLabel')}</Text>
-      <View style={styles.row}>
-        <View style={[styles.prefix, { backgroundColor: colors.fill }]}>
-          <Text variant="heading">+251</Text>
+      <FontScaleLimit>
+        <View style={styles.row}>
+          <View style={[styles.prefix, { backgroundColor: colors.fill }]}>
+            <Text variant="heading">+251</Text>
+          </View>
+          <Input
+            ref={ref}
+            value={value}
+            invalid={invalid}
+            onChangeText={(text) => onChange(removeCountryPrefix(text))}
+            onBlur={onBlur}
+            aria-label={t('auth.signIn.phoneLabel')}
+            placeholder="911 23 45 67"
+            inputMode="tel"
+            autoComplete="tel"
+            autoFocus
+            suffix={isValidPhone(value) && <Icon name="checkmark-circle" color="primary" />}
+            onSubmitEditing={onSubmit}
+            style={styles.number}
+            inputStyle={styles.digits}
+          />
         </View>
-        <Input
-          ref={ref}
-          value={value}
-          invalid={invalid}
-          onChangeText={(text) => onChange(removeCountryPrefix(text))}
-          onBlur={onBlur}
-          aria-label={t('auth.signIn.phoneLabel')}
-          placeholder="911 23 45 67"
-          inputMode="tel"
-          autoComplete="tel"
-          autoFocus
-          suffix={isValidPhone(value) && <Icon name="checkmark-circle" color="primary" />}
-          onSubmitEditing={onSubmit}
-          style={styles.number}
-          inputStyle={styles.digits}
-        />
-      </View>
+      </FontScaleLimit>
       <FieldMessage error={error?.message} />
     </View>
   );

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useScaledWindow } from '../../hooks/use-scaled-window';
 import RolePortrait from '../illustrations/role-portrait';
 import Card from '../ui/card';
 import SelectionMark from '../ui/selection-mark';
@@ -11,8 +12,7 @@ const MIN_LARGE_PORTRAIT_WINDOW_WIDTH = 375;
 
 const RoleCard = ({ userRole, isSelected, onPress }) => {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const portraitSize = width / fontScale < MIN_LARGE_PORTRAIT_WINDOW_WIDTH ? 72 : 104;
+  const portraitSize = useScaledWindow().width < MIN_LARGE_PORTRAIT_WINDOW_WIDTH ? 72 : 104;
 
   return (
     <Card

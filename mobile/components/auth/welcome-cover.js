@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useScaledWindow } from '../../hooks/use-scaled-window';
 import { useTheme } from '../../hooks/use-theme';
 import Mark from '../illustrations/mark';
 import Skyline from '../illustrations/skyline';
@@ -17,8 +18,7 @@ const MIN_FULL_COVER_WINDOW_HEIGHT = 760;
 const WelcomeCover = () => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_FULL_COVER_WINDOW_HEIGHT;
+  const isCompact = useScaledWindow().height < MIN_FULL_COVER_WINDOW_HEIGHT;
 
   return (
     <View style={[styles.cover, { backgroundColor: colors.cover }]}>

@@ -25,7 +25,7 @@ const ChatHeader = ({ connection, onBack }) => {
           <ProfileLink
             connection={connection}
             avatarSize={40}
-            nameVariant="body"
+            nameProps={{ numberOfLines: connection.otherUser.isVerified ? 1 : 2 }}
             style={styles.profile}
           >
             {isOnline && !isSocketReady ? (

@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FONT_FAMILIES } from '../../constants/fonts';
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useDraft } from '../../hooks/use-draft';
 import { useTheme } from '../../hooks/use-theme';
+import { usePlatform } from '../../platform/platform-context';
 import { containsPhoneNumber } from '../../utils/phone-number';
 import ConfirmSheet from '../ui/confirm-sheet';
 import { detectScript } from '../ui/detect-script';
 import FieldMessage from '../ui/field-message';
+import FontScaleLimit from '../ui/font-scale-limit';
 import IconButton from '../ui/icon-button';
 import Text from '../ui/text';
 
@@ -19,6 +21,7 @@ const COUNTER_THRESHOLD = 1800;
 const Composer = ({ connectionId, name }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { TextInput } = usePlatform().fontScaling;
   const { draft, changeDraft, sendDraft } = useDraft(connectionId);
   const [isPhoneSheetVisible, setIsPhoneSheetVisible] = useState(false);
   const placeholder = t('chat.composer.placeholder');
@@ -37,16 +40,18 @@ const Composer = ({ connectionId, name }) => {
   return (
     <>
       {codePointCount >= COUNTER_THRESHOLD && (
-        <View style={styles.row}>
-          {isTooLong && <FieldMessage error={t('errors.text_too_long')} />}
-          <Text
-            variant="caption"
-            color={isTooLong ? 'dangerText' : 'textTertiary'}
-            style={styles.counter}
-          >
-            {`${codePointCount}/${MAX_CODE_POINT_COUNT}`}
-          </Text>
-        </View>
+        <FontScaleLimit>
+          <View style={styles.row}>
+            {isTooLong && <FieldMessage error={t('errors.text_too_long')} />}
+            <Text
+              variant="caption"
+              color={isTooLong ? 'dangerText' : 'textTertiary'}
+              style={styles.counter}
+            >
+              {`${codePointCount}/${MAX_CODE_POINT_COUNT}`}
+            </Text>
+          </View>
+        </FontScaleLimit>
       )}
       <View style={styles.row}>
         <View style={[styles.field, { backgroundColor: colors.fill }]}>

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import ChatSkeleton from './chat-skeleton';
 import EmptyChat from './empty-chat';
@@ -9,6 +9,7 @@ import SafetyTipBanner from './safety-tip-banner';
 import { SPACING } from '../../constants/theme';
 import { useMessageHistory, useOutboxMessages } from '../../hooks/use-messages';
 import { useReadReceipts } from '../../hooks/use-read-receipts';
+import { useScaledWindow } from '../../hooks/use-scaled-window';
 import { useAuthStore } from '../../stores/auth-store';
 import { buildChatRows } from '../../utils/chat-rows';
 import QueryState from '../ui/query-state';
@@ -18,7 +19,6 @@ const EMPTY_HISTORY = [];
 const MIN_PINNED_TIP_HEIGHT = 480;
 
 const Conversation = ({ connection }) => {
-  const { height, fontScale } = useWindowDimensions();
   const userId = useAuthStore((state) => state.userId);
   const historyQuery = useMessageHistory(connection.id);
   const history = historyQuery.data ?? EMPTY_HISTORY;
@@ -29,7 +29,7 @@ const Conversation = ({ connection }) => {
   );
   useReadReceipts(connection, history);
 
-  const isTipPinned = height / fontScale >= MIN_PINNED_TIP_HEIGHT;
+  const isTipPinned = useScaledWindow().height >= MIN_PINNED_TIP_HEIGHT;
   const tip = connection.isChatOpen && historyQuery.data && (
     <SafetyTipBanner connectionId={connection.id} />
   );

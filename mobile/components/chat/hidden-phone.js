@@ -35,7 +35,7 @@ const HiddenPhone = ({ sharingState, name, compact, onShare }) => {
       <View style={styles.row}>
         <IconTile {...TILES[sharingState]} size={compact ? 36 : 44} />
         <View aria-live="polite" style={styles.labels}>
-          <Text variant={compact ? 'label' : 'body'} weight="semibold" numberOfLines={3}>
+          <Text variant={compact ? 'label' : 'body'} weight="semibold">
             {t(`chat.phone.${sharingState}.title`, { name })}
           </Text>
           {!compact && (

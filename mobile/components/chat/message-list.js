@@ -8,6 +8,7 @@ import { useEndAnchor } from './use-end-anchor';
 import { SPACING } from '../../constants/theme';
 import { useEarlierMessages } from '../../hooks/use-messages';
 import { useTheme } from '../../hooks/use-theme';
+import { usePlatform } from '../../platform/platform-context';
 import { hasEarlierMessages } from '../../utils/message-history';
 import ConnectionPost from '../connections/connection-post';
 import ErrorNotice from '../system/error-notice';
@@ -24,6 +25,7 @@ const getRowKey = (row) => row.key;
 const MessageList = ({ connection, history, rows, tip }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { keyboard } = usePlatform();
   const { listProps, isFarFromEnd, overflowsTop, scrollToEnd } = useEndAnchor();
   const earlierMessages = useEarlierMessages(connection.id);
   const isHistoryComplete = !hasEarlierMessages(history);
@@ -74,7 +76,7 @@ const MessageList = ({ connection, history, rows, tip }) => {
         ListHeaderComponent={header}
         maintainVisibleContentPosition={START_AT_BOTTOM}
         onStartReached={loadEarlierMessages}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode={keyboard.listDismissMode}
         keyboardShouldPersistTaps="handled"
       />
       {isFarFromEnd && (

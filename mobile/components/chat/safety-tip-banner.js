@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsKeyboardOpen } from './use-is-chat-compact';
+import { useIsKeyboardOpen } from '../../hooks/use-is-keyboard-open';
 import { useMe } from '../../hooks/use-me';
 import { dismissTip, useChatStore } from '../../stores/chat-store';
 import Banner from '../ui/banner';

@@ -7,6 +7,7 @@ import MessagePreview from './message-preview';
 import ReviewButton from './review-button';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/use-formatters';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { useOutboxMessages } from '../../hooks/use-messages';
 import { getToday, splitTimestamp } from '../../utils/calendar';
 import { getMessageTimestamp } from '../../utils/chat-rows';
@@ -21,6 +22,7 @@ import Text from '../ui/text';
 /** An active or an ended connection in the list of chats. */
 const ChatCard = ({ connection }) => {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { navigate } = useNavigation();
   const { formatRelativeTime, formatTimestampTime } = useFormatters();
   const { id: connectionId, otherUser, post } = connection;
@@ -33,7 +35,7 @@ const ChatCard = ({ connection }) => {
     <Card style={styles.card}>
       <View style={styles.header}>
         <Pressable onPress={() => navigate('Chat', { connectionId })} style={styles.link}>
-          <UserAvatar user={otherUser} size={52} />
+          {!isNarrowWindow && <UserAvatar user={otherUser} size={52} />}
           <View style={styles.labels}>
             <View style={[styles.line, styles.nameLine]}>
               <Text weight="semibold" numberOfLines={1} style={styles.name}>
@@ -50,7 +52,7 @@ const ChatCard = ({ connection }) => {
             {post && (
               <View style={styles.line}>
                 <ServiceIcon service={post.services[0]} size={15} />
-                <Text variant="tag" color="textSecondary" numberOfLines={1} style={styles.fill}>
+                <Text variant="tag" color="textSecondary" style={styles.fill}>
                   {formatPostTitle(post, t)}
                 </Text>
               </View>

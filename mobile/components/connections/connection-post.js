@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
 import { useAreaName } from '../../hooks/use-area-name';
 import { useFormatters } from '../../hooks/use-formatters';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { useTheme } from '../../hooks/use-theme';
 import { formatPostTitle } from '../../utils/post-title';
 import Icon from '../ui/icon';
@@ -17,6 +18,7 @@ import WrappingRow from '../ui/wrapping-row';
 const ConnectionPost = ({ connection, background = 'background' }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const { navigate } = useNavigation();
   const { formatDistance, formatWageRange } = useFormatters();
   const formatAreaName = useAreaName();
@@ -33,7 +35,7 @@ const ConnectionPost = ({ connection, background = 'background' }) => {
       onPress={canOpenPost ? () => navigate('PostDetail', { postId: post.id }) : undefined}
       style={[styles.post, { backgroundColor: colors[background] }]}
     >
-      <IconTile service={post.services[0]} />
+      {!isNarrowWindow && <IconTile service={post.services[0]} />}
       <View style={styles.labels}>
         <Text variant="label">{formatPostTitle(post, t)}</Text>
         <WrappingRow style={styles.details}>

@@ -11,7 +11,7 @@ import Text from '../ui/text';
 import WrappingRow from '../ui/wrapping-row';
 
 /** The photo and name of the other user of `connection`, above a line of `children`. */
-const ProfileLink = ({ connection, avatarSize, nameVariant, nameStyle, style, children }) => {
+const ProfileLink = ({ connection, avatarSize, nameProps, style, children }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
 
@@ -23,7 +23,7 @@ const ProfileLink = ({ connection, avatarSize, nameVariant, nameStyle, style, ch
     >
       <UserAvatar user={connection.otherUser} size={avatarSize} />
       <View style={styles.labels}>
-        <Text variant={nameVariant} weight="semibold" numberOfLines={1} style={nameStyle}>
+        <Text weight="semibold" {...nameProps}>
           {formatUserName(connection.otherUser, t)}
         </Text>
         <WrappingRow>{children}</WrappingRow>

@@ -10,6 +10,7 @@ import { SPACING } from '../../constants/theme';
 import { countRemainingDays } from '../../utils/connection';
 import { formatUserName } from '../../utils/user-name';
 import Card from '../ui/card';
+import FontScaleLimit from '../ui/font-scale-limit';
 import RatingSummary from '../ui/rating-summary';
 import Text from '../ui/text';
 import VerifiedBadge from '../ui/verified-badge';
@@ -30,15 +31,16 @@ const RequestCard = ({ connection }) => {
 
   return (
     <Card style={styles.card}>
-      <ProfileLink
-        connection={connection}
-        avatarSize={52}
-        nameVariant="heading"
-        nameStyle={styles.name}
-      >
-        {otherUser.isVerified && <VerifiedBadge />}
-        <RatingSummary average={otherUser.ratingAvg} count={otherUser.ratingCount} />
-      </ProfileLink>
+      <FontScaleLimit>
+        <ProfileLink
+          connection={connection}
+          avatarSize={52}
+          nameProps={{ variant: 'heading', style: styles.name }}
+        >
+          {otherUser.isVerified && <VerifiedBadge />}
+          <RatingSummary average={otherUser.ratingAvg} count={otherUser.ratingCount} />
+        </ProfileLink>
+      </FontScaleLimit>
       <ConnectionMenu connection={connection} color="textTertiary" style={styles.menu} />
       <ConnectionPost connection={connection} />
       <RequestActions

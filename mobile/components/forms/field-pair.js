@@ -1,13 +1,14 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useScaledWindow } from '../../hooks/use-scaled-window';
 
 const MIN_FIELD_WIDTH = 104;
 
 /** Two fields of equal width, which stack when large text would break their words. */
 const FieldPair = ({ children, ...viewProps }) => {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useScaledWindow();
 
   return (
     <View style={styles.row} {...viewProps}>

@@ -1,12 +1,12 @@
 import { useImperativeHandle, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { SectionViewsContext } from './form-section';
 import { useScrollToError } from './use-scroll-to-error';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { useUnsavedChanges } from '../../hooks/use-unsaved-changes';
+import { usePlatform } from '../../platform/platform-context';
 import { setFieldErrors } from '../../utils/error-message';
 import { playErrorHaptic } from '../../utils/haptics';
 import ErrorNotice from '../system/error-notice';
@@ -21,6 +21,7 @@ import Text from '../ui/text';
  */
 const FormScreen = ({ form, header, submitLabel, onSubmit, onSaved, ref, children }) => {
   const { t } = useTranslation();
+  const { keyboard } = usePlatform();
   const isOnline = useIsOnline();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const { sheetProps, allowLeaving } = useUnsavedChanges(isDirty);
@@ -28,8 +29,10 @@ const FormScreen = ({ form, header, submitLabel, onSubmit, onSaved, ref, childre
   const [submitError, setSubmitError] = useState(null);
   useImperativeHandle(ref, () => ({ allowLeaving }));
 
-  const showErrors = (errorsByField) => {
+  const showErrors = async (errorsByField) => {
     playErrorHaptic();
+    // While the keyboard closes, the scroll view overrides every other scroll position.
+    await keyboard.dismiss();
     scrollToError(errorsByField);
   };
 
@@ -48,7 +51,7 @@ const FormScreen = ({ form, header, submitLabel, onSubmit, onSaved, ref, childre
   };
 
   const submitForm = () => {
-    Keyboard.dismiss();
+    keyboard.dismiss();
     setSubmitError(null);
     return form.handleSubmit(saveValues, showErrors)();
   };

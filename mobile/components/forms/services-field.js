@@ -1,10 +1,11 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import ChoiceTile from './choice-tile';
 import { SERVICES } from '../../constants/services';
 import { SPACING } from '../../constants/theme';
+import { useScaledWindow } from '../../hooks/use-scaled-window';
 import { toggleSelection } from '../../utils/selection';
 import FieldMessage from '../ui/field-message';
 
@@ -18,7 +19,7 @@ const estimateTileWidth = (labels, fontScale) => {
 
 const ServicesField = ({ control }) => {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useScaledWindow();
   const {
     field: { value, onChange },
     fieldState: { error },

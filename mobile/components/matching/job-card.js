@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import MatchCard from './match-card';
 import MonthlyWage from './monthly-wage';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { listMismatches } from '../../utils/mismatches';
 import { formatPostTitle } from '../../utils/post-title';
 import PostPicture from '../posts/post-picture';
@@ -14,6 +15,7 @@ import WrappingRow from '../ui/wrapping-row';
 
 const JobCard = ({ match: { post, family, score, distanceKm, scoreBreakdown }, onPress }) => {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const mismatches = listMismatches(
     { scoreBreakdown, isLiveIn: post.liveIn, viewerRole: 'helper' },
     t,
@@ -21,7 +23,7 @@ const JobCard = ({ match: { post, family, score, distanceKm, scoreBreakdown }, o
 
   return (
     <MatchCard
-      picture={<PostPicture post={post} />}
+      picture={!isNarrowWindow && <PostPicture post={post} />}
       title={formatPostTitle(post, t)}
       details={
         <>

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useScaledWindow } from '../../hooks/use-scaled-window';
 import Card from '../ui/card';
 import Divider from '../ui/divider';
 import ScoreRing from '../ui/score-ring';
@@ -15,8 +16,7 @@ const MAX_TITLE_FONT_SCALE = 1.3;
 
 /** The layout that a ranked helper and a ranked job share. */
 const MatchCard = ({ picture, title, details, score, footer, onPress, children }) => {
-  const { width, fontScale } = useWindowDimensions();
-  const hasInlineDetails = width / fontScale >= MIN_INLINE_DETAILS_WIDTH;
+  const hasInlineDetails = useScaledWindow().width >= MIN_INLINE_DETAILS_WIDTH;
   const detailsRow = <WrappingRow style={styles.details}>{details}</WrappingRow>;
 
   return (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { usePushPermission } from '../../hooks/use-push-permission';
 import { usePreferencesStore } from '../../stores/preferences-store';
 import Illustration from '../illustrations/illustration';
@@ -13,6 +14,7 @@ import Text from '../ui/text';
 /** Explains notifications before the system's prompt, which iOS shows only once. */
 const NotificationPrompt = ({ style }) => {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { state, requestPermission } = usePushPermission();
   const isDismissed = usePreferencesStore((store) => store.isNotificationPromptDismissed);
   const dismissPrompt = usePreferencesStore((store) => store.dismissNotificationPrompt);
@@ -27,7 +29,7 @@ const NotificationPrompt = ({ style }) => {
           </Text>
           <Text variant="secondary">{t('notifications.prompt.message')}</Text>
         </View>
-        <Illustration name="notifications" width={88} />
+        {!isNarrowWindow && <Illustration name="notifications" width={88} />}
       </View>
       <ButtonRow>
         <Button

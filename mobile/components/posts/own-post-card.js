@@ -6,6 +6,7 @@ import PostMenu from './post-menu';
 import PostPicture from './post-picture';
 import PostTerms from './post-terms';
 import { SPACING } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { formatPostTitle } from '../../utils/post-title';
 import MonthlyWage from '../matching/monthly-wage';
 import Button from '../ui/button';
@@ -22,12 +23,13 @@ const STATE_PILLS = {
 
 const OwnPostCard = ({ post, onShowMatches }) => {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { navigate } = useNavigation();
 
   return (
     <Card>
       <View style={[styles.row, styles.heading]}>
-        <PostPicture post={post} />
+        {!isNarrowWindow && <PostPicture post={post} />}
         <View style={styles.labels}>
           <Text weight="semibold">{formatPostTitle(post, t)}</Text>
           <Pill label={t(`posts.states.${post.state}`)} {...STATE_PILLS[post.state]} />

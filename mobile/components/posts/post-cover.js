@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { ColorSchemeContext, useTheme } from '../../hooks/use-theme';
 import WovenBorder from '../illustrations/woven-border';
 
@@ -9,12 +10,13 @@ export const COVER_PICTURE_SIZE = 56;
 /** Continues the green header down to the woven border. `children` are the lines of text. */
 const PostCover = ({ picture, children }) => {
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View style={[styles.cover, { backgroundColor: colors.cover }]}>
       <View style={styles.summary}>
         {/* The cover is green in both schemes, and a dark tint would not stand out on it. */}
-        <ColorSchemeContext value="light">{picture}</ColorSchemeContext>
+        <ColorSchemeContext value="light">{!isNarrowWindow && picture}</ColorSchemeContext>
         <View style={styles.labels}>{children}</View>
       </View>
       <WovenBorder height={14} />

@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { i18n } from '../../locales';
@@ -11,13 +10,13 @@ import { queryClient } from '../../services/query-client';
 const AppProviders = ({ platform, children }) => (
   <GestureHandlerRootView>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <KeyboardProvider>
+      <platform.keyboard.Provider>
         <PlatformProvider platform={platform}>
           <I18nextProvider i18n={i18n}>
             <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
           </I18nextProvider>
         </PlatformProvider>
-      </KeyboardProvider>
+      </platform.keyboard.Provider>
     </SafeAreaProvider>
   </GestureHandlerRootView>
 );

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import AlertRegion from './alert-region';
 import Icon from './icon';
 import IconButton from './icon-button';
+import InlineIcon from './inline-icon';
 import Pressable from './pressable';
 import Text from './text';
 import { RADII, SPACING } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { useTheme } from '../../hooks/use-theme';
 
 const DEFAULT_ICONS = {
@@ -27,6 +29,7 @@ const Banner = ({
 }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Pressable : View;
   const foreground = `${tone}Text`;
@@ -50,9 +53,12 @@ const Banner = ({
       ]}
       {...containerProps}
     >
-      <View style={title && [styles.iconTile, { backgroundColor: borderColor }]}>
-        <Icon name={icon} size={title ? 22 : 19} color={foreground} allowFontScaling={!title} />
-      </View>
+      {!title && <InlineIcon name={icon} size={19} color={foreground} />}
+      {title && !isNarrowWindow && (
+        <View style={[styles.iconTile, { backgroundColor: borderColor }]}>
+          <Icon name={icon} size={22} color={foreground} />
+        </View>
+      )}
       {tone === 'danger' && !isPressable ? (
         <AlertRegion message={message} style={styles.labels}>
           {labels}

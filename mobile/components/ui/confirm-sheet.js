@@ -7,6 +7,7 @@ import IconTile from './icon-tile';
 import Sheet from './sheet';
 import Text from './text';
 import { SPACING } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { getErrorMessage } from '../../utils/error-message';
 
@@ -27,6 +28,7 @@ const ConfirmSheet = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const isNetworkMissing = !useIsOnline() && requiresNetwork;
 
   const closeUnlessPending = () => {
@@ -56,7 +58,9 @@ const ConfirmSheet = ({
       }
     >
       <View style={styles.summary}>
-        {icon && <IconTile icon={icon} tone={destructive ? 'danger' : 'primary'} size={56} />}
+        {icon && !isNarrowWindow && (
+          <IconTile icon={icon} tone={destructive ? 'danger' : 'primary'} size={56} />
+        )}
         <Text role="heading" variant="subtitle" align="center">
           {title}
         </Text>

@@ -6,9 +6,6 @@ import Text from './text';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
 
-// A larger step count would leave the title too little width.
-const MAX_STEP_COUNT_SCALE = 1.15;
-
 /** `right` is a short string, such as a step count, or icon buttons. */
 const Header = ({ title, onBack, onClose, right, color = 'text', background, children }) => {
   const { t } = useTranslation();
@@ -39,11 +36,7 @@ const Header = ({ title, onBack, onClose, right, color = 'text', background, chi
         )}
       </View>
       {typeof right === 'string' ? (
-        <Text
-          variant="secondary"
-          maxFontSizeMultiplier={MAX_STEP_COUNT_SCALE}
-          style={[styles.leftInset, styles.rightInset]}
-        >
+        <Text variant="secondary" style={[styles.leftInset, styles.rightInset]}>
           {right}
         </Text>
       ) : (

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import Icon from './icon';
+import InlineIcon from './inline-icon';
 import Text from './text';
 
 const IconLabel = ({ icon, label, color = 'textSecondary', style }) => (
   <View style={[styles.row, style]}>
-    <Icon name={icon} size={16} color={color} allowFontScaling style={styles.icon} />
+    <InlineIcon name={icon} size={16} color={color} style={styles.icon} />
     <Text variant="secondary" color={color} style={styles.label}>
       {label}
     </Text>

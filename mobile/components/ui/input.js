@@ -1,14 +1,16 @@
-import { useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { useContext, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import Accessory from './accessory';
 import { detectScript } from './detect-script';
 import FieldMessage from './field-message';
 import { getFieldStyle } from './field-style';
+import { MaxFontScaleContext } from './font-scale-limit';
 import Text from './text';
 import { FONT_FAMILIES } from '../../constants/fonts';
 import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
+import { usePlatform } from '../../platform/platform-context';
 
 // The server counts code points; TextInput's maxLength counts UTF-16 units and truncates a paste.
 const CharacterCounter = ({ text, limit }) => {
@@ -41,6 +43,8 @@ const Input = ({
   ...inputProps
 }) => {
   const { colors } = useTheme();
+  const { TextInput } = usePlatform().fontScaling;
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const text = value ?? '';
   const fontFamily = FONT_FAMILIES[detectScript(text || placeholder)].regular;
@@ -63,6 +67,7 @@ const Input = ({
           selectionHandleColor={colors.primary}
           selectionColor={Platform.select({ ios: colors.primary, android: colors.primaryBorder })}
           multiline={multiline}
+          maxFontSizeMultiplier={maxFontScale}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[

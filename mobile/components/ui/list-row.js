@@ -5,6 +5,7 @@ import IconTile from './icon-tile';
 import Pressable from './pressable';
 import Text from './text';
 import { SIZES, SPACING } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 
 const ListRow = ({
   title,
@@ -17,16 +18,18 @@ const ListRow = ({
   style,
   ...containerProps
 }) => {
+  const isNarrowWindow = useIsNarrowWindow();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Pressable : View;
   const hasChevron = isPressable && trailing === undefined;
+  const picture = icon ? <IconTile icon={icon} tone={destructive ? 'danger' : tone} /> : leading;
 
   return (
     <Container
       style={[styles.row, containerProps.disabled && styles.disabled, style]}
       {...containerProps}
     >
-      {icon ? <IconTile icon={icon} tone={destructive ? 'danger' : tone} /> : leading}
+      {!isNarrowWindow && picture}
       <View style={styles.labels}>
         <Text weight="semibold" color={destructive ? 'dangerText' : 'text'}>
           {title}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 
 import { useIsOnline } from '../../hooks/use-is-online';
 import { useTheme } from '../../hooks/use-theme';
+import { usePlatform } from '../../platform/platform-context';
 import { showErrorToast } from '../../stores/toast-store';
 import { getErrorMessage } from '../../utils/error-message';
 
@@ -11,6 +11,7 @@ import { getErrorMessage } from '../../utils/error-message';
 const QueryRefreshControl = ({ query, ...controlProps }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { RefreshControl } = usePlatform();
   const isOnline = useIsOnline();
   // query.isRefetching is also true for background refetches, which must show no indicator.
   const [isRefreshing, setIsRefreshing] = useState(false);

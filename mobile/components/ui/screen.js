@@ -1,18 +1,18 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import FontScaleLimit from './font-scale-limit';
 import ScrollEdge from './scroll-edge';
 import StatusArea from './status-area';
 import { useScrollOverflow } from './use-scroll-overflow';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
+import { usePlatform } from '../../platform/platform-context';
+
+// Keeps the edge of the focused field and two lines of its error above the footer.
+const CARET_CLEARANCE = 60;
 
 const Screen = ({
   header,
@@ -28,6 +28,7 @@ const Screen = ({
   children,
 }) => {
   const { colors } = useTheme();
+  const { keyboard } = usePlatform();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const { overflowsTop, overflowsBottom, scrollProps } = useScrollOverflow(onScroll);
@@ -41,6 +42,12 @@ const Screen = ({
     { paddingBottom: (padded ? SPACING.lg : 0) + (footer ? 0 : bottomInset) },
     contentStyle,
   ];
+  const topBars = (
+    <FontScaleLimit>
+      <StatusArea color={topColor} />
+      {header}
+    </FontScaleLimit>
+  );
   const footerBar = footer && (
     <View
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -56,36 +63,34 @@ const Screen = ({
 
   if (!scrollable) {
     return (
-      <KeyboardAvoidingView
+      <keyboard.AvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottomInset}
         style={rootStyle}
       >
-        <StatusArea color={topColor} />
-        {header}
+        {topBars}
         <View style={[styles.fill, bodyStyle]}>{children}</View>
         {footerBar}
-      </KeyboardAvoidingView>
+      </keyboard.AvoidingView>
     );
   }
 
   return (
     <View style={rootStyle}>
-      <StatusArea color={topColor} />
-      {header}
+      {topBars}
       {overflowsTop && topColor !== 'cover' && <ScrollEdge />}
-      <KeyboardAwareScrollView
+      <keyboard.AwareScrollView
         {...scrollProps}
         ref={scrollRef}
-        bottomOffset={footerHeight + SPACING.xxl}
+        bottomOffset={footerHeight - bottomInset + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         style={styles.fill}
         contentContainerStyle={styles.grow}
       >
         <View style={[styles.grow, bodyStyle]}>{children}</View>
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
+      </keyboard.AwareScrollView>
+      <keyboard.StickyView offset={{ opened: bottomInset }}>{footerBar}</keyboard.StickyView>
     </View>
   );
 };

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: SIZES.touchTarget - 2 * SPACING.xs,
     paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   selected: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },
   label: { flexShrink: 1 },

@@ -17,7 +17,7 @@ const SelectField = ({ label, value, placeholder, invalid, style, ...pressablePr
       style={[styles.box, getFieldStyle(colors, { isInvalid: invalid }), style]}
       {...pressableProps}
     >
-      <Text color={value ? 'text' : 'textTertiary'} numberOfLines={1} style={styles.value}>
+      <Text color={value ? 'text' : 'textTertiary'} style={styles.value}>
         {value || placeholder}
       </Text>
       <Icon name="chevron-down" size={16} color="textTertiary" />

@@ -8,10 +8,10 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import FontScaleLimit, { MaxFontScaleContext } from './font-scale-limit';
 import Overlay from './overlay';
 import ScrollEdge from './scroll-edge';
 import SheetHeader from './sheet-header';
@@ -19,7 +19,9 @@ import { useAnimatedNumber } from './use-animated-number';
 import { useDragToClose } from './use-drag-to-close';
 import { useScrollOverflow } from './use-scroll-overflow';
 import { DURATIONS_MS, RADII, SPACING } from '../../constants/theme';
+import { useIsKeyboardOpen } from '../../hooks/use-is-keyboard-open';
 import { useTheme } from '../../hooks/use-theme';
+import { usePlatform } from '../../platform/platform-context';
 
 const TRANSITION_MS = DURATIONS_MS.medium;
 
@@ -28,6 +30,8 @@ export const SheetsHiddenContext = createContext(false);
 
 const SheetPanel = ({ visible, onClose, title, footer, scrollRef, children }) => {
   const { colors } = useTheme();
+  const { keyboard } = usePlatform();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { overflowsTop, overflowsBottom, scrollProps } = useScrollOverflow();
@@ -41,12 +45,13 @@ const SheetPanel = ({ visible, onClose, title, footer, scrollRef, children }) =>
 
   return (
     <Overlay onRequestClose={closeSheet}>
-      <KeyboardAvoidingView
+      <keyboard.AvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         aria-hidden={!visible}
         style={[
           styles.container,
-          { paddingTop: insets.top + SPACING.xxl },
+          { paddingTop: insets.top + (isKeyboardOpen ? 0 : SPACING.xxl) },
           !visible && styles.closing,
         ]}
       >
@@ -63,7 +68,9 @@ const SheetPanel = ({ visible, onClose, title, footer, scrollRef, children }) =>
             slideStyle,
           ]}
         >
-          <SheetHeader title={title} onClose={closeSheet} {...dragProps} />
+          <FontScaleLimit>
+            <SheetHeader title={title} onClose={closeSheet} {...dragProps} />
+          </FontScaleLimit>
           {overflowsTop && <ScrollEdge />}
           <ScrollView
             {...scrollProps}
@@ -77,7 +84,7 @@ const SheetPanel = ({ visible, onClose, title, footer, scrollRef, children }) =>
           {overflowsBottom && <ScrollEdge />}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </keyboard.AvoidingView>
     </Overlay>
   );
 };
@@ -101,7 +108,14 @@ const Sheet = ({ visible, ...panelProps }) => {
     return () => clearTimeout(timer);
   }, [isMounted, visible]);
 
-  return isMounted && !isHidden ? <SheetPanel visible={visible} {...panelProps} /> : null;
+  if (!isMounted || isHidden) return null;
+
+  // The content scrolls, so it does not inherit the limit of a bar that opens the sheet.
+  return (
+    <MaxFontScaleContext value={undefined}>
+      <SheetPanel visible={visible} {...panelProps} />
+    </MaxFontScaleContext>
+  );
 };
 
 const styles = StyleSheet.create({

@@ -1,10 +1,11 @@
 import { createContext, useContext } from 'react';
-import { Text as NativeText } from 'react-native';
 
 import { detectScript } from './detect-script';
+import { MaxFontScaleContext } from './font-scale-limit';
 import { FONT_FAMILIES } from '../../constants/fonts';
 import { TYPOGRAPHY } from '../../constants/theme';
 import { useTheme } from '../../hooks/use-theme';
+import { usePlatform } from '../../platform/platform-context';
 
 const ETHIOPIC_LINE_HEIGHT_RATIO = 1.45;
 // Above these scales, a long Afaan Oromoo word is wider than a small screen.
@@ -20,6 +21,8 @@ const getMetrics = ({ fontSize, lineHeight, letterSpacing }, script) =>
 /** Android does not fall back between bundled fonts, so the content selects the family. */
 const Text = ({ variant, color, weight, align, style, children, ...textProps }) => {
   const { colors } = useTheme();
+  const { Text: NativeText } = usePlatform().fontScaling;
+  const maxFontScale = useContext(MaxFontScaleContext);
   const parentTypography = useContext(ParentTypographyContext);
   const defaults = variant ? TYPOGRAPHY[variant] : parentTypography;
   const typography = {
@@ -32,7 +35,7 @@ const Text = ({ variant, color, weight, align, style, children, ...textProps }) 
   return (
     <ParentTypographyContext value={typography}>
       <NativeText
-        maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+        maxFontSizeMultiplier={maxFontScale ?? MAX_FONT_SCALES[variant]}
         style={[
           getMetrics(typography, script),
           {

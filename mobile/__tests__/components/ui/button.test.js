@@ -1,11 +1,12 @@
-import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import Button from '../../../components/ui/button';
 import { getButton } from '../../support/interactions';
+import { renderComponent } from '../../support/render-component';
 
 it('calls onPress when pressed', async () => {
   const onPress = jest.fn();
-  await renderAsync(<Button label="Save" onPress={onPress} />);
+  await renderComponent(<Button label="Save" onPress={onPress} />);
 
   await userEvent.press(getButton('Save'));
 
@@ -14,7 +15,7 @@ it('calls onPress when pressed', async () => {
 
 it.each([{ disabled: true }, { loading: true }])('ignores a press with %j', async (props) => {
   const onPress = jest.fn();
-  await renderAsync(<Button label="Save" onPress={onPress} {...props} />);
+  await renderComponent(<Button label="Save" onPress={onPress} {...props} />);
 
   await userEvent.press(screen.getByRole('button', { name: 'Save', disabled: true }));
 

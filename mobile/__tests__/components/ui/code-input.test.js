@@ -1,17 +1,18 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import CodeInput from '../../../components/ui/code-input';
+import { renderComponent } from '../../support/render-component';
 
-const renderCodeInput = (value = '') => {
+const renderCodeInput = async (value = '') => {
   const handlers = { onChangeText: jest.fn(), onComplete: jest.fn() };
-  render(<CodeInput label="Code" value={value} {...handlers} />);
+  await renderComponent(<CodeInput label="Code" value={value} {...handlers} />);
   return handlers;
 };
 
 it.each(['481902', '481 902', 'Wabi code: 481902. Valid for 10 minutes.'])(
   'completes the code from the pasted text %j',
   async (text) => {
-    const { onComplete } = renderCodeInput();
+    const { onComplete } = await renderCodeInput();
 
     await userEvent.paste(screen.getByLabelText('Code'), text);
 
@@ -20,7 +21,7 @@ it.each(['481902', '481 902', 'Wabi code: 481902. Valid for 10 minutes.'])(
 );
 
 it('reports five digits without completing', async () => {
-  const { onChangeText, onComplete } = renderCodeInput();
+  const { onChangeText, onComplete } = await renderCodeInput();
 
   await userEvent.paste(screen.getByLabelText('Code'), '48190');
 
@@ -29,7 +30,7 @@ it('reports five digits without completing', async () => {
 });
 
 it('does not complete again when a seventh digit is typed', async () => {
-  const { onComplete } = renderCodeInput('481902');
+  const { onComplete } = await renderCodeInput('481902');
 
   await userEvent.type(screen.getByLabelText('Code'), '7');
 

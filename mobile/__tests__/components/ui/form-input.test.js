@@ -1,8 +1,9 @@
-import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
 import FormInput from '../../../components/ui/form-input';
+import { renderComponent } from '../../support/render-component';
 
 const CommentForm = (inputProps) => {
   const { control } = useForm({ defaultValues: { comment: '' }, mode: 'onBlur' });
@@ -10,7 +11,9 @@ const CommentForm = (inputProps) => {
 };
 
 it('shows the message of a failed rule', async () => {
-  await renderAsync(<CommentForm rules={{ minLength: { value: 3, message: 'Write more.' } }} />);
+  await renderComponent(
+    <CommentForm rules={{ minLength: { value: 3, message: 'Write more.' } }} />,
+  );
 
   await userEvent.type(screen.getByLabelText('Comment'), 'a');
 
@@ -18,7 +21,9 @@ it('shows the message of a failed rule', async () => {
 });
 
 it('announces the message of a failed rule', async () => {
-  await renderAsync(<CommentForm rules={{ minLength: { value: 3, message: 'Write more.' } }} />);
+  await renderComponent(
+    <CommentForm rules={{ minLength: { value: 3, message: 'Write more.' } }} />,
+  );
 
   await userEvent.type(screen.getByLabelText('Comment'), 'a');
 
@@ -26,7 +31,7 @@ it('announces the message of a failed rule', async () => {
 });
 
 it('counts characters in code points', async () => {
-  await renderAsync(<CommentForm characterLimit={500} />);
+  await renderComponent(<CommentForm characterLimit={500} />);
 
   await userEvent.paste(screen.getByLabelText('Comment'), `${'a'.repeat(498)}👍🏾`);
 
@@ -34,7 +39,7 @@ it('counts characters in code points', async () => {
 });
 
 it('keeps pasted text that exceeds characterLimit', async () => {
-  await renderAsync(<CommentForm characterLimit={3} />);
+  await renderComponent(<CommentForm characterLimit={3} />);
 
   await userEvent.paste(screen.getByLabelText('Comment'), 'Selam');
 

@@ -1,19 +1,20 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import Text from '../../../components/ui/text';
+import { renderComponent } from '../../support/render-component';
 
 it.each([
   ['Selam', 'Inter_400Regular'],
   ['ሰላም', 'NotoSansEthiopic_400Regular'],
   ['Selam, አልማዝ', 'NotoSansEthiopic_400Regular'],
-])('renders %s in %s', (content, fontFamily) => {
-  render(<Text>{content}</Text>);
+])('renders %s in %s', async (content, fontFamily) => {
+  await renderComponent(<Text>{content}</Text>);
 
   expect(screen.getByText(content)).toHaveStyle({ fontFamily });
 });
 
-it("uses the Ge'ez line height when only a nested child contains Ge'ez", () => {
-  render(
+it("uses the Ge'ez line height when only a nested child contains Ge'ez", async () => {
+  await renderComponent(
     <Text variant="title">
       Wabi <Text>ዋቢ</Text>
     </Text>,
@@ -22,8 +23,8 @@ it("uses the Ge'ez line height when only a nested child contains Ge'ez", () => {
   expect(screen.getByText('Wabi ዋቢ')).toHaveStyle({ fontSize: 26, lineHeight: 38 });
 });
 
-it('inherits the size of the parent text', () => {
-  render(
+it('inherits the size of the parent text', async () => {
+  await renderComponent(
     <Text variant="caption">
       Sent to <Text weight="bold">Hanna</Text>
     </Text>,

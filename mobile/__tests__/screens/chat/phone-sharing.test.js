@@ -1,6 +1,5 @@
 import { dehydrate } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import {
   getConnectionListQueryKey,
@@ -17,8 +16,10 @@ import {
   FORMATTED_OTHER_PHONE,
   OTHER_PHONE,
 } from '../../support/chat-factories';
+import { createFakePlatform } from '../../support/fake-platform';
 import { getButton } from '../../support/interactions';
 import { deferResponse, mockApi } from '../../support/mock-api';
+import { LARGE_PHONE, mockWindow, SMALL_PHONE } from '../../support/mock-window';
 import {
   completeHandshake,
   CONNECTION_URL,
@@ -40,17 +41,16 @@ const emitUpdate = (connection) => emitFrame({ type: 'connection.updated', conne
 
 const renderRevealedChat = () => renderChat({ connection: createRevealedConnection() });
 
-const mockKeyboard = ({ isVisible }) =>
-  useKeyboardState.mockImplementation((selector) => selector({ isVisible }));
+const renderChatWithKeyboard = ({ isOpen }) => {
+  const platform = createFakePlatform();
+  platform.keyboard.isOpen.mockReturnValue(isOpen);
+  return renderChat({ platform });
+};
 
 const sharePhone = async (user) => {
   await user.press(getButton('Share my phone number'));
   await user.press(getButton('Yes, share my number'));
 };
-
-beforeEach(() => {
-  mockKeyboard({ isVisible: false });
-});
 
 it.each([
   ['Phone numbers are hidden', {}],
@@ -66,12 +66,20 @@ it.each([
 it.each([
   [false, 'Share my phone number'],
   [true, 'Share'],
-])('with keyboard visibility %s labels the button "%s"', async (isVisible, expectedLabel) => {
-  mockKeyboard({ isVisible });
+])('with keyboard visibility %s labels the button "%s"', async (isOpen, expectedLabel) => {
+  mockWindow(LARGE_PHONE);
 
-  await renderChat();
+  await renderChatWithKeyboard({ isOpen });
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+it('hides the panel while the keyboard of a small phone is open', async () => {
+  mockWindow(SMALL_PHONE);
+
+  await renderChatWithKeyboard({ isOpen: true });
+
+  expect(screen.queryByText('Phone numbers are hidden')).not.toBeOnTheScreen();
 });
 
 describe('sharing', () => {

@@ -1,16 +1,12 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
+import { useTheme } from '../../../hooks/use-theme';
 import { formatNumberRange } from '../../../utils/number';
 import Card from '../../ui/card';
-import Divider from '../../ui/divider';
 import Icon from '../../ui/icon';
 import Text from '../../ui/text';
-
-// Above this scale, three columns break words on a 320-point screen.
-const MAX_FONT_SCALE = 1.2;
 
 const buildRatingStatistic = ({ ratingAvg, ratingCount }, t) =>
   ratingCount > 0
@@ -40,58 +36,49 @@ const buildFamilyStatistics = ({ householdSize, openPosts }, t) => [
   },
 ];
 
-const Statistic = ({ hasStar, value, label }) => (
-  <View accessible style={styles.statistic}>
-    <View style={styles.valueRow}>
-      {hasStar && <Icon name="star" size={16} color="star" />}
-      <Text
-        weight="semibold"
-        align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.value}
-      >
-        {value}
-      </Text>
+const Statistic = ({ hasStar, value, label }) => {
+  const { colors } = useTheme();
+
+  return (
+    <View accessible style={[styles.statistic, { backgroundColor: colors.surface }]}>
+      <View style={styles.valueRow}>
+        {hasStar && <Icon name="star" size={16} color="star" />}
+        <Text weight="semibold">{value}</Text>
+      </View>
+      <Text variant="caption">{label}</Text>
     </View>
-    <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {label}
-    </Text>
-  </View>
-);
+  );
+};
 
 const ProfileStatistics = ({ profile }) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const buildRoleStatistics =
     profile.role === 'helper' ? buildHelperStatistics : buildFamilyStatistics;
   const statistics = [buildRatingStatistic(profile, t), ...buildRoleStatistics(profile, t)];
 
   return (
     <Card style={styles.card}>
-      {statistics.map((statistic, index) => (
-        <Fragment key={statistic.label}>
-          {index > 0 && <Divider vertical />}
-          <Statistic {...statistic} />
-        </Fragment>
-      ))}
+      <View style={[styles.grid, { backgroundColor: colors.border }]}>
+        {statistics.map((statistic) => (
+          <Statistic key={statistic.label} {...statistic} />
+        ))}
+      </View>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.md,
-  },
-  statistic: { flexGrow: 1, flexShrink: 1, minWidth: '24%' },
-  valueRow: {
+  card: { padding: SPACING.sm },
+  // A statistic that does not fit moves to the next row whole. The gaps draw the dividers.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 1 },
+  statistic: {
     alignItems: 'center',
-    flexDirection: 'row',
-    gap: SPACING.xs,
-    justifyContent: 'center',
+    flexGrow: 1,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 6,
   },
-  value: { flexShrink: 1 },
+  valueRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
 });
 
 export default ProfileStatistics;

@@ -8,7 +8,9 @@ import ShutterButton from './shutter-button';
 import { SPACING } from '../../../constants/theme';
 import { CARD_FORMAT } from '../../../constants/verification';
 import { useCapture } from '../../../hooks/use-capture';
+import { useIsShortWindow } from '../../../hooks/use-is-short-window';
 import { usePlatform } from '../../../platform/platform-context';
+import FontScaleLimit from '../../ui/font-scale-limit';
 import IconButton from '../../ui/icon-button';
 import Pill from '../../ui/pill';
 import Screen from '../../ui/screen';
@@ -17,6 +19,7 @@ const FRAME_WIDTH_FRACTION = 0.88;
 
 const CardCamera = ({ header, onCaptured, onError }) => {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const { camera } = usePlatform();
   const { cameraProps, state, startCapture } = useCapture({ format: CARD_FORMAT, onCaptured });
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -44,9 +47,11 @@ const CardCamera = ({ header, onCaptured, onError }) => {
         />
         <View style={{ height: frame.height }} />
         <View style={styles.hints}>
-          <Pill icon="sunny" label={t('verification.card.hints.light')} />
-          <Pill icon="scan" label={t('verification.card.hints.corners')} />
-          <Pill icon="hand-left" label={t('verification.card.hints.still')} />
+          <FontScaleLimit>
+            <Pill icon="sunny" label={t('verification.card.hints.light')} />
+            <Pill icon="scan" label={t('verification.card.hints.corners')} />
+            {!isShortWindow && <Pill icon="hand-left" label={t('verification.card.hints.still')} />}
+          </FontScaleLimit>
         </View>
       </View>
       <View style={styles.controls}>

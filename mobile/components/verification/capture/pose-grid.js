@@ -6,6 +6,7 @@ import { RADII, SPACING } from '../../../constants/theme';
 import { SELFIE_POSES } from '../../../constants/verification';
 import { useIsShortWindow } from '../../../hooks/use-is-short-window';
 import { useTheme } from '../../../hooks/use-theme';
+import FontScaleLimit from '../../ui/font-scale-limit';
 import Text from '../../ui/text';
 
 /** Lays out `renderPicture(poseName, index)` for each pose, with its number, symbol and caption. */
@@ -29,9 +30,11 @@ const PoseGrid = ({ renderPicture }) => {
               <PoseSymbol poseName={name} size={22} color="onPrimary" />
             </View>
           </View>
-          <Text variant="label" align="center">
-            {t(`verification.selfie.prompts.${name}.title`)}
-          </Text>
+          <FontScaleLimit>
+            <Text variant="label" align="center">
+              {t(`verification.selfie.prompts.${name}.title`)}
+            </Text>
+          </FontScaleLimit>
         </View>
       ))}
     </View>

@@ -3,10 +3,8 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { useIsShortWindow } from '../../../hooks/use-is-short-window';
+import FontScaleLimit from '../../ui/font-scale-limit';
 import Text from '../../ui/text';
-
-// A camera screen cannot scroll, so larger text would leave no room for the viewfinder.
-const MAX_FONT_SCALE = 1.25;
 
 /** The instruction of a capture screen. A screen reader speaks each new one. */
 const Prompt = ({ title, message, isError = false, style }) => {
@@ -18,23 +16,19 @@ const Prompt = ({ title, message, isError = false, style }) => {
 
   return (
     <View style={[styles.prompt, style]}>
-      <Text
-        role="heading"
-        variant={isShortWindow ? 'subtitle' : 'title'}
-        color={isError ? 'dangerText' : 'text'}
-        align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {title}
-      </Text>
-      <Text
-        variant={isShortWindow ? 'secondary' : 'body'}
-        color="textSecondary"
-        align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {message}
-      </Text>
+      <FontScaleLimit>
+        <Text
+          role="heading"
+          variant={isShortWindow ? 'subtitle' : 'title'}
+          color={isError ? 'dangerText' : 'text'}
+          align="center"
+        >
+          {title}
+        </Text>
+        <Text variant={isShortWindow ? 'secondary' : 'body'} color="textSecondary" align="center">
+          {message}
+        </Text>
+      </FontScaleLimit>
     </View>
   );
 };
