@@ -28,7 +28,7 @@ export default defineConfig({
       name: `screenshots-${language}`,
       testMatch: '*.screenshots.js',
       timeout: 300_000,
-      use: { language, deviceScaleFactor: 2 },
+      use: { language, locale: language, fontScale: process.env.FONT_SCALE, deviceScaleFactor: 2 },
     })),
   ],
   webServer: process.env.E2E_PREVIEW_URL

@@ -25,6 +25,11 @@ test('sign-in', async ({ openApp, capture, t }) => {
   await submitPhone(page, t, createPhoneNumber());
   await expect(page.getByText(t('errors.network_error'))).toBeVisible();
   await capture(page, 'sign-in-offline');
+
+  await page.context().setOffline(false);
+  await page.route('**/auth/request-code', () => {});
+  await submitPhone(page, t, createPhoneNumber());
+  await capture(page, 'sign-in-submitting');
 });
 
 test('code', async ({ openApp, capture, t }) => {

@@ -44,6 +44,16 @@ test('a first post', async ({ api, openApp, capture, t }) => {
   await page.context().setOffline(false);
   await pressButton(page, t('ui.close'));
   await capture(page, 'editor-07-unsaved-changes');
+  await pressButton(page, t('common.unsavedChanges.keepEditing'));
+
+  const pendingRoutes = [];
+  await page.route('**/posts', (route) => pendingRoutes.push(route));
+  await pressButton(page, t('posts.editor.submit'));
+  await capture(page, 'editor-08-submitting');
+
+  await pendingRoutes[0].abort();
+  await expect(page.getByText(t('errors.network_error'))).toBeVisible();
+  await capture(page, 'editor-09-refused');
 });
 
 test("a family's Home", async ({ api, runSql, openApp, capture, t }) => {

@@ -53,6 +53,25 @@ test('review form', async ({ api, runSql, openAccount, captureState, t }) => {
   await captureState(app, 'reviews.locked', '07-locked');
 });
 
+test('unsaved review', async ({ api, runSql, openAccount, captureState, t }) => {
+  const { family, helper, connection } = await createConnectedPair(api);
+  await setActiveHours(runSql, connection, 25);
+  const app = await openAccount(family);
+  await app.selectChatAction(helper, 'review');
+  await app.selectOption(t('reviews.starCount', { stars: 4 }));
+
+  const pendingRoutes = [];
+  await app.page.route('**/reviews', (route) => pendingRoutes.push(route));
+  await app.pressButton('reviews.form.submit');
+  await captureState(app, 'reviews.form.submit', '13-submitting');
+
+  await pendingRoutes[0].abort();
+  await captureState(app, 'errors.network_error', '14-refused');
+
+  await app.pressButton('ui.close');
+  await captureState(app, 'common.unsavedChanges.keepEditing', '15-unsaved-changes');
+});
+
 test('review list', async ({ api, runSql, openAccount, captureState }) => {
   const helper = await api.createHelper();
   const app = await openAccount(helper);

@@ -46,6 +46,22 @@ test('report and block', async ({ api, openAccount, captureState, t }) => {
   await app.page.getByRole('textbox', { name: t('safety.report.details') }).fill(DETAILS);
   await captureState(app, 'safety.emergency.title', '07-report-filled');
 
+  await app.setOffline(true);
+  await captureState(app, 'profile.form.offline', '07-report-offline');
+  await app.setOffline(false);
+
+  await app.pressButton('ui.close');
+  await captureState(app, 'common.unsavedChanges.keepEditing', '07-report-unsaved-changes');
+  await app.pressButton('common.unsavedChanges.keepEditing');
+
+  const pendingRoutes = [];
+  await app.page.route('**/reports', (route) => pendingRoutes.push(route), { times: 1 });
+  await app.pressButton('safety.report.submit');
+  await captureState(app, 'safety.report.submit', '07-report-submitting');
+
+  await pendingRoutes[0].abort();
+  await captureState(app, 'errors.network_error', '07-report-refused');
+
   await app.pressButton('safety.report.submit');
   await captureState(app, 'safety.sent.title', '08-report-sent');
   await app.pressButton('safety.sent.blockToo', { name: family.displayName });

@@ -89,6 +89,10 @@ test('identity', async ({ api, openApp, capture, t }) => {
   await capture(page, '2-identity-help');
   await steps.pressButton('verification.idNumber.help.close');
 
+  await page.getByRole('button', { name: t('format.dateField.parts.month') }).click();
+  await capture(page, '2-identity-month');
+  await page.getByRole('radio').first().click();
+
   await steps.fillIdentity('4821730519460382');
   await steps.selectDatePart('year');
   await capture(page, '2-identity-invalid');

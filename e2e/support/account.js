@@ -44,6 +44,12 @@ export const createAccountPage = (page, t) => {
       await Promise.all([page.waitForResponse(isRankingResponse), page.reload()]);
       await expect(page.getByRole('progressbar')).toHaveCount(0);
     },
+    pullToRefresh: async () => {
+      await page.mouse.move(100, 300);
+      await page.mouse.down();
+      await page.mouse.move(100, 420);
+      await page.mouse.up();
+    },
     openSettings: async () => {
       await openTab('me');
       await pressRow('settings.title');

@@ -3,12 +3,17 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createAccountPage } from './account';
 import { createApi } from './api';
 import { queryDatabase } from './database.mjs';
+import { emulatePhone, PHONES } from './phones';
 import { getTranslator } from './translations';
 
 export { expect };
 
 export const test = baseTest.extend({
   language: ['en', { option: true }],
+
+  phoneSize: ['390x844', { option: true }],
+
+  fontScale: [undefined, { option: true }],
 
   t: ({ language }, provide) => provide(getTranslator(language)),
 
@@ -21,7 +26,7 @@ export const test = baseTest.extend({
     provide(createApi({ request, runSql, language })),
 
   /** `openApp(user, query)` opens a new browser context; see mobile/dev/preview-options.js. */
-  openApp: async ({ browser, language }, provide) => {
+  openApp: async ({ browser, language, phoneSize, fontScale }, provide) => {
     const contexts = [];
     const pageErrors = [];
 
@@ -30,6 +35,7 @@ export const test = baseTest.extend({
         apiPort: new URL(process.env.E2E_API_URL).port,
         language: user?.language ?? language,
         signInAs: user?.phone,
+        fontScale,
         ...query,
       }).filter(([, value]) => value);
       const context = await browser.newContext();
@@ -37,6 +43,7 @@ export const test = baseTest.extend({
       // Under Metro, saving a file would otherwise reload the page in the middle of a test.
       await context.routeWebSocket(/\/(hot|message)$/, () => {});
       const page = await context.newPage();
+      await emulatePhone(page, PHONES[phoneSize]);
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       await page.goto(`${process.env.E2E_PREVIEW_URL}/?${new URLSearchParams(parameters)}`);
       return page;

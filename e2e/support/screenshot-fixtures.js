@@ -1,20 +1,16 @@
 import path from 'node:path';
 
 import { writeContactSheets } from './contact-sheets';
-import { test as baseTest } from './fixtures';
-import { COLOR_SCHEMES, VIEWPORTS } from './screenshot-matrix';
+import { expect, test as baseTest } from './fixtures';
+import { findLayoutFaults } from './layout-faults';
+import { emulatePhone, PHONES } from './phones';
+import { COLOR_SCHEMES, SELECTED_PHONES } from './screenshot-matrix';
 
-export { expect } from './fixtures';
+export { expect };
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 // Transitions and list measurement run in JavaScript, so the browser has no event for their end.
 const LAYOUT_DELAY_MS = 400;
-
-const FONT_SCALE = process.env.FONT_SCALE;
-// A browser has no system font size. This enlarges text, but not icons or text inside a graphic.
-const FONT_SCALE_STYLE = `
-  :is(div, h1)[dir="auto"]:not([style*="Ionicons" i], [role="img"] *), input, textarea { zoom: ${FONT_SCALE} }
-`;
 
 export const test = baseTest.extend({
   updatedDirectories: [
@@ -28,18 +24,16 @@ export const test = baseTest.extend({
 
   /**
    * `capture(page, name, locator)` saves the page's current state in every size and colour scheme.
-   * The optional `locator` is scrolled into view at each size.
+   * The optional `locator` is scrolled into view at each size. A layout fault fails the test.
    */
-  capture: async ({ language, updatedDirectories }, provide, testInfo) => {
+  capture: async ({ language, phoneSize, fontScale, updatedDirectories }, provide, testInfo) => {
     const area = path.basename(testInfo.file, '.screenshots.js');
 
     await provide(async (page, name, locator) => {
-      if (FONT_SCALE) await page.addStyleTag({ content: FONT_SCALE_STYLE });
-      const initialViewport = page.viewportSize();
-      for (const viewport of VIEWPORTS) {
-        await page.setViewportSize(viewport);
+      for (const phone of SELECTED_PHONES) {
+        await emulatePhone(page, phone);
         for (const colorScheme of COLOR_SCHEMES) {
-          const variant = [language, colorScheme, viewport.width, FONT_SCALE]
+          const variant = [language, colorScheme, phone.viewport.width, fontScale]
             .filter(Boolean)
             .join('-');
           const directory = path.join(OUTPUT_DIRECTORY, area, variant);
@@ -49,8 +43,10 @@ export const test = baseTest.extend({
           await page.screenshot({ path: path.join(directory, `${name}.png`) });
           updatedDirectories.add(directory);
         }
+        const description = `layout of ${name} at width ${phone.viewport.width}`;
+        expect.soft(await findLayoutFaults(page), description).toEqual([]);
       }
-      await page.setViewportSize(initialViewport);
+      await emulatePhone(page, PHONES[phoneSize]);
     });
   },
 

@@ -1,3 +1,5 @@
+import { PHONES } from './phones';
+
 const selectValues = (variableName, values) => {
   const selection = process.env[variableName]?.split(',') ?? values;
   if (!selection.every((value) => values.includes(value))) {
@@ -10,7 +12,6 @@ export const LANGUAGES = selectValues('LANGUAGES', ['en', 'am', 'om', 'ti']);
 
 export const COLOR_SCHEMES = selectValues('SCHEMES', ['light', 'dark']);
 
-export const VIEWPORTS = selectValues('SIZES', ['390x844', '320x568']).map((size) => {
-  const [width, height] = size.split('x').map(Number);
-  return { width, height };
-});
+export const SELECTED_PHONES = selectValues('SIZES', Object.keys(PHONES)).map(
+  (size) => PHONES[size],
+);
