@@ -9,6 +9,7 @@ const END_TOLERANCE = 48;
 export const useEndAnchor = () => {
   const listRef = useRef(null);
   const isAnchoredRef = useRef(true);
+  const isDraggingRef = useRef(false);
   const lastScrollRef = useRef({ offset: 0, endOffset: 0 });
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [overflowsTop, setOverflowsTop] = useState(false);
@@ -19,8 +20,9 @@ export const useEndAnchor = () => {
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, []);
 
+  // A drag closes the keyboard, which resizes the list on every frame.
   const restoreAnchor = () => {
-    if (isAnchoredRef.current) scrollToEnd();
+    if (isAnchoredRef.current && !isDraggingRef.current) scrollToEnd();
   };
 
   const trackScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
@@ -37,11 +39,23 @@ export const useEndAnchor = () => {
     setOverflowsTop(offset > 0);
   };
 
+  const startDrag = () => {
+    isDraggingRef.current = true;
+  };
+
+  const endDrag = (event) => {
+    isDraggingRef.current = false;
+    isAnchoredRef.current = false;
+    trackScroll(event);
+  };
+
   const listProps = {
     ref: listRef,
     onLayout: restoreAnchor,
     onContentSizeChange: restoreAnchor,
     onScroll: trackScroll,
+    onScrollBeginDrag: startDrag,
+    onScrollEndDrag: endDrag,
   };
   return { listProps, isFarFromEnd, overflowsTop, scrollToEnd };
 };
