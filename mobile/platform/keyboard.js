@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -15,12 +16,18 @@ const subscribe = (listener) => {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 };
 
+/** Blurs the focused field, and resolves once the keyboard has closed. */
+const dismiss = () => {
+  // KeyboardController does not blur a field whose keyboard Android's back button has closed.
+  Keyboard.dismiss();
+  return KeyboardController.dismiss();
+};
+
 /** Android draws edge to edge, so the keyboard covers the window instead of resizing it. */
 export const keyboard = {
   isOpen: () => KeyboardController.isVisible(),
   subscribe,
-  /** Resolves once the keyboard has closed. */
-  dismiss: () => KeyboardController.dismiss(),
+  dismiss,
   listDismissMode: 'on-drag',
   Provider: KeyboardProvider,
   AvoidingView: KeyboardAvoidingView,

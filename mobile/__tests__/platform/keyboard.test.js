@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { keyboard } from '../../platform/keyboard';
@@ -24,4 +25,22 @@ it('removes both subscriptions when the listener unsubscribes', () => {
   unsubscribe();
 
   expect(remove).toHaveBeenCalledTimes(2);
+});
+
+it('blurs the focused field on dismiss', async () => {
+  const blurField = jest.spyOn(Keyboard, 'dismiss');
+
+  await keyboard.dismiss();
+
+  expect(blurField).toHaveBeenCalled();
+});
+
+it('does not resolve dismiss before the keyboard has closed', async () => {
+  KeyboardController.dismiss.mockReturnValueOnce(new Promise(() => {}));
+  const onClosed = jest.fn();
+
+  keyboard.dismiss().then(onClosed);
+  await jest.runAllTimersAsync();
+
+  expect(onClosed).not.toHaveBeenCalled();
 });

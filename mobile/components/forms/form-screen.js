@@ -29,11 +29,10 @@ const FormScreen = ({ form, header, submitLabel, onSubmit, onSaved, ref, childre
   const [submitError, setSubmitError] = useState(null);
   useImperativeHandle(ref, () => ({ allowLeaving }));
 
-  const showErrors = async (errorsByField) => {
+  const showErrors = (errorsByField) => {
     playErrorHaptic();
     // While the keyboard closes, the scroll view overrides every other scroll position.
-    await keyboard.dismiss();
-    scrollToError(errorsByField);
+    keyboard.dismiss().then(() => scrollToError(errorsByField));
   };
 
   const saveValues = async (values) => {

@@ -8,6 +8,7 @@ import ScrollEdge from './scroll-edge';
 import StatusArea from './status-area';
 import { useScrollOverflow } from './use-scroll-overflow';
 import { SPACING } from '../../constants/theme';
+import { useIsKeyboardOpen } from '../../hooks/use-is-keyboard-open';
 import { useTheme } from '../../hooks/use-theme';
 import { usePlatform } from '../../platform/platform-context';
 
@@ -29,12 +30,13 @@ const Screen = ({
 }) => {
   const { colors } = useTheme();
   const { keyboard } = usePlatform();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const { overflowsTop, overflowsBottom, scrollProps } = useScrollOverflow(onScroll);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
-  const hasFooterBorder = background !== 'surface' || overflowsBottom;
+  const hasFooterBorder = background !== 'surface' || overflowsBottom || isKeyboardOpen;
 
   const rootStyle = [styles.fill, { backgroundColor: colors[background] }];
   const bodyStyle = [
@@ -82,7 +84,7 @@ const Screen = ({
       <keyboard.AwareScrollView
         {...scrollProps}
         ref={scrollRef}
-        bottomOffset={footerHeight - bottomInset + CARET_CLEARANCE}
+        bottomOffset={Math.max(footerHeight - bottomInset, 0) + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         style={styles.fill}
