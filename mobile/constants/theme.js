@@ -105,17 +105,42 @@ export const SIZES = { touchTarget: 48, control: 52 };
 
 export const DURATIONS_MS = { short: 160, medium: 240, long: 800 };
 
+export const MAX_FONT_SCALE = 2;
+
+// Above a variant's `maxFontScale`, a long Afaan Oromoo word is wider than a small screen.
 export const TYPOGRAPHY = {
-  display: { fontSize: 34, lineHeight: 42, letterSpacing: -0.6, weight: 'bold', color: 'text' },
-  title: { fontSize: 26, lineHeight: 32, letterSpacing: -0.5, weight: 'bold', color: 'text' },
+  display: {
+    fontSize: 34,
+    lineHeight: 42,
+    letterSpacing: -0.6,
+    maxFontScale: 1.15,
+    weight: 'bold',
+    color: 'text',
+  },
+  title: {
+    fontSize: 26,
+    lineHeight: 32,
+    letterSpacing: -0.5,
+    maxFontScale: 1.3,
+    weight: 'bold',
+    color: 'text',
+  },
   subtitle: {
     fontSize: 20,
     lineHeight: 26,
     letterSpacing: -0.3,
+    maxFontScale: 1.5,
     weight: 'semibold',
     color: 'text',
   },
-  heading: { fontSize: 18, lineHeight: 24, letterSpacing: -0.2, weight: 'semibold', color: 'text' },
+  heading: {
+    fontSize: 18,
+    lineHeight: 24,
+    letterSpacing: -0.2,
+    maxFontScale: 1.7,
+    weight: 'semibold',
+    color: 'text',
+  },
   body: { fontSize: 16, lineHeight: 23, weight: 'regular', color: 'text' },
   secondary: { fontSize: 14, lineHeight: 20, weight: 'regular', color: 'textSecondary' },
   label: { fontSize: 14, lineHeight: 20, weight: 'semibold', color: 'text' },

@@ -8,6 +8,9 @@ export const apiUrl = `http://${window.location.hostname}:${apiPort}`;
 /** `?denied=camera,location,photos,notifications,biometrics` simulates the user's refusal. */
 export const isDenied = (feature) => getList('denied').includes(feature);
 
+/** With `?canAskAgain=true`, the refusal is not permanent. */
+export const canAskAgain = query.has('canAskAgain');
+
 /** `?unavailable=camera,location,map,biometrics` simulates a device without the feature. */
 export const isUnavailable = (feature) => getList('unavailable').includes(feature);
 

@@ -6,14 +6,12 @@ import FakeMapView from './adapters/fake-map-view';
 import FakeRefreshControl from './adapters/fake-refresh-control';
 import FakeTimePicker from './adapters/fake-time-picker';
 import { PORTRAIT_SCENE } from './adapters/scenes';
-import { apiUrl, isDenied, isUnavailable } from './preview-options';
+import { apiUrl, canAskAgain, isDenied, isUnavailable } from './preview-options';
 
 const DEVICE_COORDINATES = { lat: 8.995, lng: 38.79 };
 
 const getPermission = async (feature) =>
-  isDenied(feature)
-    ? { status: 'denied', canAskAgain: false }
-    : { status: 'granted', canAskAgain: true };
+  isDenied(feature) ? { status: 'denied', canAskAgain } : { status: 'granted', canAskAgain: true };
 
 const subscribeToNetwork = (listener) => {
   const notifyListener = () => listener(navigator.onLine);

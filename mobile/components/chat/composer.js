@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FONT_FAMILIES } from '../../constants/fonts';
-import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { MAX_FONT_SCALE, RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useDraft } from '../../hooks/use-draft';
 import { useTheme } from '../../hooks/use-theme';
 import { usePlatform } from '../../platform/platform-context';
@@ -57,6 +57,7 @@ const Composer = ({ connectionId, name }) => {
         <View style={[styles.field, { backgroundColor: colors.fill }]}>
           <TextInput
             multiline
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             hitSlop={SPACING.sm}
             aria-label={placeholder}
             value={draft}

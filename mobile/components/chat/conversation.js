@@ -7,16 +7,14 @@ import MessageList from './message-list';
 import PhonePanel from './phone-panel';
 import SafetyTipBanner from './safety-tip-banner';
 import { SPACING } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/use-is-short-window';
 import { useMessageHistory, useOutboxMessages } from '../../hooks/use-messages';
 import { useReadReceipts } from '../../hooks/use-read-receipts';
-import { useScaledWindow } from '../../hooks/use-scaled-window';
 import { useAuthStore } from '../../stores/auth-store';
 import { buildChatRows } from '../../utils/chat-rows';
 import QueryState from '../ui/query-state';
 
 const EMPTY_HISTORY = [];
-// Below this height, a pinned tip leaves no room for messages, so it scrolls with them.
-const MIN_PINNED_TIP_HEIGHT = 480;
 
 const Conversation = ({ connection }) => {
   const userId = useAuthStore((state) => state.userId);
@@ -29,7 +27,8 @@ const Conversation = ({ connection }) => {
   );
   useReadReceipts(connection, history);
 
-  const isTipPinned = useScaledWindow().height >= MIN_PINNED_TIP_HEIGHT;
+  // In a short window, a pinned tip leaves no room for messages, so it scrolls with them.
+  const isTipPinned = !useIsShortWindow();
   const tip = connection.isChatOpen && historyQuery.data && (
     <SafetyTipBanner connectionId={connection.id} />
   );

@@ -24,7 +24,7 @@ const MatchCard = ({ picture, title, details, score, footer, onPress, children }
       <View style={styles.heading}>
         {picture}
         <View style={styles.labels}>
-          <Text weight="semibold" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          <Text weight="semibold" maxFontScale={MAX_TITLE_FONT_SCALE}>
             {title}
           </Text>
           {hasInlineDetails && detailsRow}

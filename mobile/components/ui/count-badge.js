@@ -19,7 +19,7 @@ const CountBadge = ({ count, style }) => {
         weight="bold"
         color="onDanger"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontScale={MAX_FONT_SCALE}
       >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>

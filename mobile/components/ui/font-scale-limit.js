@@ -1,21 +1,22 @@
 import { createContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-// The narrowest window that a bar fits at the default font size.
-const MIN_BAR_WIDTH = 280;
+import { MAX_FONT_SCALE } from '../../constants/theme';
 
-export const MaxFontScaleContext = createContext(undefined);
+// The narrowest window that a limited row fits at the default font size.
+const MIN_ROW_WIDTH = 280;
+
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 /**
  * Text in `children` follows the system font size only as far as the window's width allows. For
- * bars and other rows that do not scroll, where wrapped text would displace the content.
+ * rows that cannot wrap, such as a number, and for bars, whose height would displace the content.
  */
 const FontScaleLimit = ({ children }) => {
   const { width } = useWindowDimensions();
+  const maxFontScale = Math.min(Math.max(width / MIN_ROW_WIDTH, 1), MAX_FONT_SCALE);
 
-  return (
-    <MaxFontScaleContext value={Math.max(1, width / MIN_BAR_WIDTH)}>{children}</MaxFontScaleContext>
-  );
+  return <MaxFontScaleContext value={maxFontScale}>{children}</MaxFontScaleContext>;
 };
 
 export default FontScaleLimit;

@@ -7,7 +7,7 @@ import { useScaledWindow } from '../../hooks/use-scaled-window';
 /** An icon beside a line of text, which grows with that text. */
 const InlineIcon = ({ size, ...iconProps }) => {
   const { fontScale } = useScaledWindow();
-  const maxFontScale = useContext(MaxFontScaleContext) ?? fontScale;
+  const maxFontScale = useContext(MaxFontScaleContext);
 
   return <Icon size={size * Math.min(fontScale, maxFontScale)} {...iconProps} />;
 };

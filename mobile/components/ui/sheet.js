@@ -18,7 +18,7 @@ import SheetHeader from './sheet-header';
 import { useAnimatedNumber } from './use-animated-number';
 import { useDragToClose } from './use-drag-to-close';
 import { useScrollOverflow } from './use-scroll-overflow';
-import { DURATIONS_MS, RADII, SPACING } from '../../constants/theme';
+import { DURATIONS_MS, MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
 import { useIsKeyboardOpen } from '../../hooks/use-is-keyboard-open';
 import { useTheme } from '../../hooks/use-theme';
 import { usePlatform } from '../../platform/platform-context';
@@ -112,7 +112,7 @@ const Sheet = ({ visible, ...panelProps }) => {
 
   // The content scrolls, so it does not inherit the limit of a bar that opens the sheet.
   return (
-    <MaxFontScaleContext value={undefined}>
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
       <SheetPanel visible={visible} {...panelProps} />
     </MaxFontScaleContext>
   );

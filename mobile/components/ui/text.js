@@ -8,36 +8,54 @@ import { useTheme } from '../../hooks/use-theme';
 import { usePlatform } from '../../platform/platform-context';
 
 const ETHIOPIC_LINE_HEIGHT_RATIO = 1.45;
-// Above these scales, a long Afaan Oromoo word is wider than a small screen.
-const MAX_FONT_SCALES = { display: 1.15, title: 1.3, subtitle: 1.5, heading: 1.7 };
 
 const ParentTypographyContext = createContext(TYPOGRAPHY.body);
 
-const getMetrics = ({ fontSize, lineHeight, letterSpacing }, script) =>
+const getMetrics = ({ fontSize, lineHeight, letterSpacing = 0 }, script) =>
   script === 'ethiopic'
-    ? { fontSize, lineHeight: Math.ceil(fontSize * ETHIOPIC_LINE_HEIGHT_RATIO) }
+    ? { fontSize, lineHeight: Math.ceil(fontSize * ETHIOPIC_LINE_HEIGHT_RATIO), letterSpacing: 0 }
     : { fontSize, lineHeight, letterSpacing };
 
+const scaleMetrics = ({ fontSize, lineHeight, letterSpacing }, scale) => ({
+  fontSize: fontSize * scale,
+  lineHeight: lineHeight * scale,
+  letterSpacing: letterSpacing * scale,
+});
+
 /** Android does not fall back between bundled fonts, so the content selects the family. */
-const Text = ({ variant, color, weight, align, style, children, ...textProps }) => {
+const Text = ({
+  variant,
+  color,
+  weight,
+  align,
+  allowFontScaling = true,
+  maxFontScale = Infinity,
+  style,
+  children,
+  ...textProps
+}) => {
   const { colors } = useTheme();
-  const { Text: NativeText } = usePlatform().fontScaling;
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const { Text: NativeText, getFontScale } = usePlatform().fontScaling;
+  const contextMaxFontScale = useContext(MaxFontScaleContext);
   const parentTypography = useContext(ParentTypographyContext);
   const defaults = variant ? TYPOGRAPHY[variant] : parentTypography;
   const typography = {
     ...defaults,
     color: color ?? defaults.color,
     weight: weight ?? defaults.weight,
+    maxFontScale: Math.min(maxFontScale, contextMaxFontScale, defaults.maxFontScale ?? Infinity),
   };
   const script = detectScript(children);
+  // On Android, maxFontSizeMultiplier does not limit the line height, so the limit is applied here.
+  const isLimited = allowFontScaling && getFontScale() > typography.maxFontScale;
 
   return (
     <ParentTypographyContext value={typography}>
       <NativeText
-        maxFontSizeMultiplier={maxFontScale ?? MAX_FONT_SCALES[variant]}
+        allowFontScaling={allowFontScaling && !isLimited}
+        maxFontSizeMultiplier={typography.maxFontScale}
         style={[
-          getMetrics(typography, script),
+          scaleMetrics(getMetrics(typography, script), isLimited ? typography.maxFontScale : 1),
           {
             color: colors[typography.color],
             fontFamily: FONT_FAMILIES[script][typography.weight],

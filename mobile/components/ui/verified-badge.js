@@ -25,7 +25,7 @@ const VerifiedBadge = ({ onPress }) => {
           variant="caption"
           weight="semibold"
           color="primaryText"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontScale={MAX_FONT_SCALE}
           style={styles.label}
         >
           {t('ui.idVerified')}

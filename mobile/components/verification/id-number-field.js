@@ -11,7 +11,6 @@ import FieldMessage from '../ui/field-message';
 import FontScaleLimit from '../ui/font-scale-limit';
 import Icon from '../ui/icon';
 import Input from '../ui/input';
-import Text from '../ui/text';
 import TextLink from '../ui/text-link';
 import WrappingRow from '../ui/wrapping-row';
 
@@ -32,24 +31,21 @@ const IdNumberField = ({ control }) => {
 
   return (
     <View style={styles.field}>
-      <View style={styles.labelledInput}>
-        <Text variant="label">{t('verification.idNumber.label')}</Text>
-        <FontScaleLimit>
-          <Input
-            ref={ref}
-            aria-label={t('verification.idNumber.label')}
-            value={value}
-            invalid={Boolean(error)}
-            onChangeText={(text) => onChange(formatIdNumber(text))}
-            onBlur={onBlur}
-            placeholder="0000 0000 0000"
-            inputMode="numeric"
-            autoComplete="off"
-            suffix={isComplete && <Icon name="checkmark-circle" size={22} color="primary" />}
-            inputStyle={styles.digits}
-          />
-        </FontScaleLimit>
-      </View>
+      <FontScaleLimit>
+        <Input
+          ref={ref}
+          label={t('verification.idNumber.label')}
+          value={value}
+          invalid={Boolean(error)}
+          onChangeText={(text) => onChange(formatIdNumber(text))}
+          onBlur={onBlur}
+          placeholder="0000 0000 0000"
+          inputMode="numeric"
+          autoComplete="off"
+          suffix={isComplete && <Icon name="checkmark-circle" size={22} color="primary" />}
+          inputStyle={styles.digits}
+        />
+      </FontScaleLimit>
       <WrappingRow>
         <FieldMessage error={error} hint={t('verification.idNumber.hint')} />
         <TextLink
@@ -65,7 +61,6 @@ const IdNumberField = ({ control }) => {
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  labelledInput: { gap: 6 },
   digits: {
     fontFamily: FONT_FAMILIES.latin.medium,
     fontSize: TYPOGRAPHY.heading.fontSize,

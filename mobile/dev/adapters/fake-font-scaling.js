@@ -1,40 +1,17 @@
-import { createContext, use } from 'react';
 import { StyleSheet, Text, TextInput } from 'react-native';
 
 import { fontScale } from '../preview-options';
 
-// As on a phone, nested text inherits `maxFontSizeMultiplier`.
-const MaxScaleContext = createContext(Infinity);
-
-const scaleStyle = (style, scale) => {
+const applyFontScale = ({ allowFontScaling = true, maxFontSizeMultiplier, style, ...props }) => {
+  const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
   const { fontSize, lineHeight } = StyleSheet.flatten(style);
-  return [
-    style,
-    fontSize && { fontSize: fontSize * scale },
-    lineHeight && { lineHeight: lineHeight * scale },
-  ];
+  const scaledStyle = { fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
+  return { ...props, style: [style, scaledStyle] };
 };
 
-const ScaledText = ({ allowFontScaling = true, maxFontSizeMultiplier, style, ...textProps }) => {
-  const maxScale = maxFontSizeMultiplier ?? use(MaxScaleContext);
-  const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
-
-  return (
-    <MaxScaleContext value={maxScale}>
-      <Text style={scaleStyle(style, scale)} {...textProps} />
-    </MaxScaleContext>
-  );
-};
-
-const ScaledTextInput = ({ maxFontSizeMultiplier = Infinity, style, ...inputProps }) => (
-  <TextInput
-    style={scaleStyle(style, Math.min(fontScale, maxFontSizeMultiplier))}
-    {...inputProps}
-  />
-);
-
+/** react-native-web has no font scale, and ignores the props that control it. */
 export const fakeFontScaling = {
   getFontScale: () => fontScale,
-  Text: ScaledText,
-  TextInput: ScaledTextInput,
+  Text: (props) => <Text {...applyFontScale(props)} />,
+  TextInput: (props) => <TextInput {...applyFontScale(props)} />,
 };

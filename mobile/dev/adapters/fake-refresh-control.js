@@ -38,6 +38,7 @@ const FakeRefreshControl = ({
       </div>
       {refreshing && (
         <ActivityIndicator
+          testID="refresh-indicator"
           color={tintColor}
           style={[styles.indicator, { backgroundColor: progressBackgroundColor }]}
         />

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import Text from '../../../components/ui/text';
+import { LARGE_PHONE, mockWindow } from '../../support/mock-window';
 import { renderComponent } from '../../support/render-component';
 
 it.each([
@@ -14,6 +15,8 @@ it.each([
 });
 
 it("uses the Ge'ez line height when only a nested child contains Ge'ez", async () => {
+  mockWindow(LARGE_PHONE);
+
   await renderComponent(
     <Text variant="title">
       Wabi <Text>ዋቢ</Text>
@@ -31,4 +34,22 @@ it('inherits the size of the parent text', async () => {
   );
 
   expect(screen.getByText('Hanna')).toHaveStyle({ fontSize: 12, fontFamily: 'Inter_700Bold' });
+});
+
+it('leaves scaling to the system below maxFontScale', async () => {
+  mockWindow(LARGE_PHONE, 1.25);
+
+  await renderComponent(<Text maxFontScale={1.5}>Selam</Text>);
+
+  expect(screen.getByText('Selam')).toHaveProp('allowFontScaling', true);
+  expect(screen.getByText('Selam')).toHaveStyle({ fontSize: 16, lineHeight: 23 });
+});
+
+it('limits the font size and the line height above maxFontScale', async () => {
+  mockWindow(LARGE_PHONE, 2);
+
+  await renderComponent(<Text maxFontScale={1.5}>Selam</Text>);
+
+  expect(screen.getByText('Selam')).toHaveProp('allowFontScaling', false);
+  expect(screen.getByText('Selam')).toHaveStyle({ fontSize: 24, lineHeight: 34.5 });
 });
