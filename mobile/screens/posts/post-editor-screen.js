@@ -1,16 +1,31 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import PostForm from '../../components/posts/post-form';
 import PostMenu from '../../components/posts/post-menu';
+import SectionSkeleton from '../../components/profile/detail/section-skeleton';
 import Header from '../../components/ui/header';
 import QueryState, { isUnavailable } from '../../components/ui/query-state';
 import Screen from '../../components/ui/screen';
+import { SPACING } from '../../constants/theme';
 import { useMe } from '../../hooks/use-me';
 import { usePost } from '../../hooks/use-posts';
 import { buildNewPostValues, buildPostValues } from '../../utils/post-form';
 
 const FINAL_ACTIONS = ['close', 'delete'];
+
+const FormSkeleton = () => {
+  const { t } = useTranslation();
+
+  return (
+    <View accessible role="progressbar" aria-label={t('ui.loading')} style={styles.skeleton}>
+      <SectionSkeleton />
+      <SectionSkeleton />
+      <SectionSkeleton />
+    </View>
+  );
+};
 
 const PostEditorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -37,7 +52,7 @@ const PostEditorScreen = ({ navigation, route }) => {
   if (postId && !post) {
     return (
       <Screen scrollable header={header}>
-        <QueryState query={query} />
+        <QueryState query={query} skeleton={<FormSkeleton />} />
       </Screen>
     );
   }
@@ -45,5 +60,9 @@ const PostEditorScreen = ({ navigation, route }) => {
   const defaultValues = post ? buildPostValues(post) : buildNewPostValues(me.profile);
   return <PostForm ref={formRef} postId={postId} defaultValues={defaultValues} header={header} />;
 };
+
+const styles = StyleSheet.create({
+  skeleton: { gap: SPACING.md },
+});
 
 export default PostEditorScreen;
