@@ -3,6 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SectionViewsContext } from './form-section';
+import SubmitButton from './submit-button';
 import { useScrollToError } from './use-scroll-to-error';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { useUnsavedChanges } from '../../hooks/use-unsaved-changes';
@@ -10,10 +11,8 @@ import { usePlatform } from '../../platform/platform-context';
 import { setFieldErrors } from '../../utils/error-message';
 import { playErrorHaptic } from '../../utils/haptics';
 import ErrorNotice from '../system/error-notice';
-import Button from '../ui/button';
 import ConfirmSheet from '../ui/confirm-sheet';
 import Screen from '../ui/screen';
-import Text from '../ui/text';
 
 /**
  * `onSubmit` receives the valid values and returns a promise, whose result `onSaved` receives.
@@ -57,17 +56,11 @@ const FormScreen = ({ form, header, submitLabel, onSubmit, onSaved, ref, childre
 
   const footer = (
     <>
-      {isOnline ? (
-        <ErrorNotice error={submitError} />
-      ) : (
-        <Text variant="secondary" align="center">
-          {t('profile.form.offline')}
-        </Text>
-      )}
-      <Button
+      {isOnline && <ErrorNotice error={submitError} />}
+      <SubmitButton
         label={submitLabel}
         loading={isSubmitting}
-        disabled={!isOnline}
+        offlineMessage={t('profile.form.offline')}
         onPress={submitForm}
       />
     </>

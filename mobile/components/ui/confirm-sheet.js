@@ -72,7 +72,7 @@ const ConfirmSheet = ({
       {isNetworkMissing && (
         <Banner tone="neutral" icon="cloud-offline" message={t('ui.needsInternet')} />
       )}
-      {error && <Banner tone="danger" message={getErrorMessage(error, t)} />}
+      {error && !isNetworkMissing && <Banner tone="danger" message={getErrorMessage(error, t)} />}
     </Sheet>
   );
 };

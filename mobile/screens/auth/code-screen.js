@@ -3,8 +3,8 @@ import { Trans, useTranslation } from 'react-i18next';
 
 import AuthHeading from '../../components/auth/auth-heading';
 import ResendCode from '../../components/auth/resend-code';
+import SubmitButton from '../../components/forms/submit-button';
 import Banner from '../../components/ui/banner';
-import Button from '../../components/ui/button';
 import CodeInput, { CODE_LENGTH } from '../../components/ui/code-input';
 import Header from '../../components/ui/header';
 import Screen from '../../components/ui/screen';
@@ -65,7 +65,7 @@ const CodeScreen = ({ navigation, route }) => {
       background="surface"
       header={<Header onBack={navigation.goBack} />}
       footer={
-        <Button
+        <SubmitButton
           label={t('common.continue')}
           disabled={code.length < CODE_LENGTH}
           loading={verifyCode.isPending}

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import AuthHeading from '../../components/auth/auth-heading';
+import SubmitButton from '../../components/forms/submit-button';
 import ErrorNotice from '../../components/system/error-notice';
 import Button from '../../components/ui/button';
 import ConfirmSheet from '../../components/ui/confirm-sheet';
@@ -31,7 +32,7 @@ const ConfirmAccountScreen = ({ navigation, route }) => {
       background="surface"
       header={<Header onBack={navigation.goBack} />}
       footer={
-        <Button
+        <SubmitButton
           label={t('common.continue')}
           loading={confirmAccount.isPending}
           onPress={submitIdNumber}

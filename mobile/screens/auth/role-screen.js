@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AuthHeading from '../../components/auth/auth-heading';
 import RoleCard from '../../components/auth/role-card';
+import SubmitButton from '../../components/forms/submit-button';
 import ErrorNotice from '../../components/system/error-notice';
-import Button from '../../components/ui/button';
 import Header from '../../components/ui/header';
 import IconTile from '../../components/ui/icon-tile';
 import Screen from '../../components/ui/screen';
@@ -46,7 +46,7 @@ const RoleScreen = () => {
       footer={
         <>
           <ErrorNotice error={createUser.error} />
-          <Button
+          <SubmitButton
             label={selectedRole ? t(`auth.role.${selectedRole}.submit`) : t('common.continue')}
             disabled={!selectedRole}
             loading={createUser.isPending}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import AuthHeading from '../../components/auth/auth-heading';
 import PhoneField from '../../components/auth/phone-field';
 import SignInHeader from '../../components/auth/sign-in-header';
+import SubmitButton from '../../components/forms/submit-button';
 import ErrorNotice from '../../components/system/error-notice';
 import Banner from '../../components/ui/banner';
 import Button from '../../components/ui/button';
@@ -35,7 +36,7 @@ const SignInScreen = ({ navigation }) => {
       header={<SignInHeader onChangeLanguage={() => navigation.navigate('Language')} />}
       contentStyle={styles.content}
       footer={
-        <Button
+        <SubmitButton
           label={t('auth.signIn.submit')}
           loading={requestCode.isPending}
           onPress={submitPhone}
