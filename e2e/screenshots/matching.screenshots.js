@@ -77,6 +77,14 @@ test("a family's Home", async ({ api, runSql, openApp, capture, t }) => {
 
   await page.getByRole('tab', { name: t('matching.views.posts') }).click();
   await capture(page, 'family-04-posts');
+  await page
+    .getByRole('button', { name: t('posts.edit'), exact: true })
+    .first()
+    .click();
+  await expect(page.getByText(t('posts.editor.services'))).toBeVisible();
+  await capture(page, 'editor-10-existing-post');
+  await pressButton(page, t('ui.close'));
+
   await openPostMenu(page, t);
   await capture(page, 'family-05-post-menu');
   await pressButton(page, t('posts.actions.close.label'));

@@ -4,9 +4,9 @@ import { test } from '../support/screenshot-fixtures';
 
 /** Holds the requests of the refresh, so that its indicator stays on the screen. */
 const captureRefresh = async ({ page, pullToRefresh }, capture, name) => {
-  const apiUrls = `${process.env.E2E_API_URL}/**`;
-  await page.route(apiUrls, () => {});
-  await Promise.all([page.waitForRequest(apiUrls), pullToRefresh()]);
+  await page.route(`${process.env.E2E_API_URL}/**`, () => {});
+  await pullToRefresh();
+  await page.getByTestId('refresh-indicator').waitFor();
   await capture(page, name);
 };
 

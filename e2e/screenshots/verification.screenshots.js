@@ -109,6 +109,16 @@ test('identity', async ({ api, openApp, capture, t }) => {
   await capture(page, '3-camera-denied');
 });
 
+test('camera refused once', async ({ api, openApp, capture, t }) => {
+  const query = { denied: 'camera', canAskAgain: true };
+  const { page, steps } = await openVerification({ api, openApp, t }, query);
+  await steps.giveConsent();
+  await steps.fillIdentity(createIdNumber());
+  await steps.pressButton('common.continue');
+  await steps.expectHeading('verification.camera.denied.title');
+  await capture(page, '3-camera-denied-once');
+});
+
 test('camera failure', async ({ api, openApp, capture, t }) => {
   const { page, steps } = await openVerification({ api, openApp, t }, { unavailable: 'camera' });
   await steps.giveConsent();

@@ -1,80 +1,17 @@
-import { setActiveHours } from './account';
-import { createIdNumber, createPhoneNumber } from './api';
-import { createConnectedPair, insertMessages } from './chat';
-import { enterCode, requestSignInCode } from './sign-in-steps';
-import { createVerificationSteps } from './verification-steps';
+import {
+  openAreaSheet,
+  openChat,
+  openChatAction,
+  openCode,
+  openIdentityStep,
+  openIdleAccount,
+  openIssuerCode,
+  openPostEditor,
+  openProfileEditor,
+  openSignIn,
+} from './screens';
 
-const QUERY = { keyboard: true };
 const PARAGRAPH = 'Selam. We live near the Bole Medhanealem church. Our children are 3 and 6.';
-
-const openSignIn = ({ openAccount }) => openAccount(null, QUERY);
-
-const openCode = async ({ openAccount, t }, phone = createPhoneNumber()) => {
-  const app = await openSignIn({ openAccount });
-  await requestSignInCode(app.page, t, phone);
-  return app;
-};
-
-const openIdleAccount = async ({ api, runSql, openAccount, t }) => {
-  const { id, phone } = await api.createHelper();
-  await runSql("UPDATE users SET last_active_at = now() - interval '200 days' WHERE id = $1", [id]);
-  const app = await openCode({ openAccount, t }, phone);
-  await enterCode(app.page, t, await api.getSignInCode(phone));
-  return app;
-};
-
-const openIdentityStep = async ({ api, openAccount, t }) => {
-  const helper = await api.createHelper({ isVerified: false, hasProfile: false });
-  const app = await openAccount(helper, QUERY);
-  await createVerificationSteps(app.page, t).giveConsent();
-  return app;
-};
-
-const openIssuerCode = async ({ api, openAccount }) => {
-  const helper = await api.createHelper({ isVerified: false });
-  await api.submitVerification(helper, createIdNumber('0004'));
-  const app = await openAccount(helper, QUERY);
-  await app.pressRow('verification.banner.issuerCode.title');
-  return app;
-};
-
-const openProfileEditor = async ({ api, openAccount }) =>
-  openAccount(await api.createHelper({ hasProfile: false }), QUERY);
-
-const openAreaSheet = async (fixtures) => {
-  const app = await openProfileEditor(fixtures);
-  await app.pressButton('profile.area.useLocation');
-  await app.pressButton('profile.area.typeName');
-  return app;
-};
-
-const openPostEditor = async ({ api, openAccount }) => {
-  const app = await openAccount(await api.createFamily(), QUERY);
-  await app.pressButton('posts.create');
-  return app;
-};
-
-const openChatAction = async ({ api, runSql, openAccount }, action) => {
-  const { family, helper, connection } = await createConnectedPair(api);
-  await setActiveHours(runSql, connection, 25);
-  const app = await openAccount(family, QUERY);
-  await app.selectChatAction(helper, action);
-  return app;
-};
-
-const openChat = async ({ api, runSql, openAccount }, { isPhoneRevealed }) => {
-  const { family, helper, connection } = await createConnectedPair(api);
-  await insertMessages(runSql, connection, [
-    [family, 'Can we meet on Saturday morning?', 31],
-    [helper, 'እሺ፣ አመሰግናለሁ።', 20],
-  ]);
-  for (const user of isPhoneRevealed ? [family, helper] : []) {
-    await api.sendJson(user, 'POST', `/connections/${connection.id}/share-phone`);
-  }
-  const app = await openAccount(helper, QUERY);
-  await app.openChat(family);
-  return app;
-};
 
 const MESSAGE_FIELD = {
   labelKey: 'chat.composer.placeholder',
@@ -174,7 +111,8 @@ export const TEXT_FIELDS = {
 
 /** Opens the screen of an entry of TEXT_FIELDS and types into it, which opens the keyboard. */
 export const fillTextField = async (fixtures, { openScreen, labelKey, text }) => {
-  const app = await openScreen(fixtures);
+  const openAccount = (user) => fixtures.openAccount(user, { keyboard: true });
+  const app = await openScreen({ ...fixtures, openAccount });
   const input = app.page.getByRole('textbox', { name: fixtures.t(labelKey) });
   await input.fill(text);
   await app.page.locator('.keyboard-picture').waitFor();
