@@ -35,10 +35,12 @@ const inspectDocument = () => {
           .map(([word]) => word),
       );
 
-  // A name or a message preview is limited to one line on purpose.
+  // A name or a message preview is limited to one line on purpose; a tab's label must fit.
   const isTruncated = (element) =>
-    getComputedStyle(element).webkitLineClamp !== 'none' &&
-    element.scrollHeight > element.clientHeight + TOLERANCE;
+    element.closest('[role=tab]')
+      ? element.scrollWidth > element.clientWidth
+      : getComputedStyle(element).webkitLineClamp !== 'none' &&
+        element.scrollHeight > element.clientHeight + TOLERANCE;
 
   const overflowsAncestor = (element) => {
     const box = element.getBoundingClientRect();

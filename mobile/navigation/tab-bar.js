@@ -15,6 +15,8 @@ const ICONS_BY_ROUTE = {
   Me: 'person-circle',
 };
 
+const LONGEST_LABEL_WIDTH = 77;
+
 const TabItem = ({ icon, options, isSelected, onPress }) => (
   <Pressable
     role="tab"
@@ -60,7 +62,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
         { paddingBottom: insets.bottom },
       ]}
     >
-      <FontScaleLimit>
+      <FontScaleLimit minWindowWidth={state.routes.length * LONGEST_LABEL_WIDTH}>
         {state.routes.map((route, index) => (
           <TabItem
             key={route.key}

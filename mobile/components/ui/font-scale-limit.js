@@ -3,18 +3,16 @@ import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from '../../constants/theme';
 
-// The narrowest window that a limited row fits at the default font size.
-const MIN_ROW_WIDTH = 280;
-
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 /**
  * Text in `children` follows the system font size only as far as the window's width allows. For
  * rows that cannot wrap, such as a number, and for bars, whose height would displace the content.
+ * `minWindowWidth` is the narrowest window that `children` fit at the default font size.
  */
-const FontScaleLimit = ({ children }) => {
+const FontScaleLimit = ({ minWindowWidth = 280, children }) => {
   const { width } = useWindowDimensions();
-  const maxFontScale = Math.min(Math.max(width / MIN_ROW_WIDTH, 1), MAX_FONT_SCALE);
+  const maxFontScale = Math.min(Math.max(width / minWindowWidth, 1), MAX_FONT_SCALE);
 
   return <MaxFontScaleContext value={maxFontScale}>{children}</MaxFontScaleContext>;
 };
