@@ -1,6 +1,7 @@
 import { COLORS } from '../../constants/theme';
 
 const MIN_AA_CONTRAST = 4.5;
+const MIN_AA_CONTROL_CONTRAST = 3;
 
 const TONES = [
   'primary',
@@ -53,4 +54,13 @@ describe.each(Object.entries(COLORS))('%s theme', (_, colors) => {
 
     expect(contrast).toBeGreaterThanOrEqual(MIN_AA_CONTRAST);
   });
+
+  it.each(['background', 'surface'])(
+    "gives a control's outline on %s AA contrast",
+    (background) => {
+      const contrast = computeContrast(colors.outline, colors[background]);
+
+      expect(contrast).toBeGreaterThanOrEqual(MIN_AA_CONTROL_CONTRAST);
+    },
+  );
 });

@@ -6,7 +6,7 @@ export const getFieldStyle = (colors, { isFocused = false, isInvalid = false }) 
 
   return {
     backgroundColor: colors.surface,
-    borderColor: isFocused || isInvalid ? colors[tone] : colors.borderStrong,
+    borderColor: isFocused || isInvalid ? colors[tone] : colors.outline,
     borderRadius: RADII.md,
     borderWidth: 1,
     boxShadow: isFocused

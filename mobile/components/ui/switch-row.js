@@ -17,7 +17,7 @@ const SwitchTrack = ({ isOn }) => {
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
-    <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.borderStrong }]}>
+    <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.outline }]}>
       <Animated.View
         style={[
           styles.thumb,

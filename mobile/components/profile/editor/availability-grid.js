@@ -30,7 +30,7 @@ const CELL_APPEARANCES = {
     icon: 'time-outline',
     color: 'primaryText',
   },
-  none: { checked: false, background: 'surface', border: 'borderStrong' },
+  none: { checked: false, background: 'surface', border: 'outline' },
 };
 
 // The columns cannot grow with the font, and each cell's label repeats this text in full.
