@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from './button';
+import DenseEmptyState, { BelowListHeaderContext } from './dense-empty-state';
 import Text from './text';
 import { SPACING } from '../../constants/theme';
 import { useIsShortWindow } from '../../hooks/use-is-short-window';
@@ -25,6 +27,18 @@ const EmptyState = ({
   children,
 }) => {
   const isShortWindow = useIsShortWindow();
+  const isBelowListHeader = useContext(BelowListHeaderContext);
+  if (action && isBelowListHeader && isShortWindow) {
+    return (
+      <DenseEmptyState
+        illustration={illustration}
+        title={title}
+        message={message}
+        action={action}
+      />
+    );
+  }
+
   const isIllustrationSmall = compact || isShortWindow;
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import HomeHeader from '../../components/home/home-header';
 import HelperMatches from '../../components/matching/helper-matches';
 import OwnPosts from '../../components/posts/own-posts';
+import { BelowListHeaderContext } from '../../components/ui/dense-empty-state';
 import Screen from '../../components/ui/screen';
 import SegmentedControl from '../../components/ui/segmented-control';
 import { useMe } from '../../hooks/use-me';
@@ -34,15 +35,17 @@ const FamilyHomeScreen = ({ navigation, route: { params } }) => {
 
   return (
     <Screen padded={false} header={header}>
-      {view === 'matches' && selectedPost ? (
-        <HelperMatches
-          posts={currentPosts}
-          selectedPost={selectedPost}
-          onSelectPost={showMatches}
-        />
-      ) : (
-        <OwnPosts query={postsQuery} onShowMatches={showMatches} />
-      )}
+      <BelowListHeaderContext value>
+        {view === 'matches' && selectedPost ? (
+          <HelperMatches
+            posts={currentPosts}
+            selectedPost={selectedPost}
+            onSelectPost={showMatches}
+          />
+        ) : (
+          <OwnPosts query={postsQuery} onShowMatches={showMatches} />
+        )}
+      </BelowListHeaderContext>
     </Screen>
   );
 };
