@@ -9,6 +9,7 @@ import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { useOutboxMessages } from '../../hooks/use-messages';
+import { useScaledWindow } from '../../hooks/use-scaled-window';
 import { getToday, splitTimestamp } from '../../utils/calendar';
 import { getMessageTimestamp } from '../../utils/chat-rows';
 import { formatPostTitle } from '../../utils/post-title';
@@ -19,10 +20,14 @@ import Pressable from '../ui/pressable';
 import ServiceIcon from '../ui/service-icon';
 import Text from '../ui/text';
 
+// In a narrower window, a long Ethiopian time beside the name would truncate it.
+const MIN_INLINE_TIME_WINDOW_WIDTH = 360;
+
 /** An active or an ended connection in the list of chats. */
 const ChatCard = ({ connection }) => {
   const { t } = useTranslation();
   const isNarrowWindow = useIsNarrowWindow();
+  const isTimeInline = useScaledWindow().width >= MIN_INLINE_TIME_WINDOW_WIDTH;
   const { navigate } = useNavigation();
   const { formatRelativeTime, formatTimestampTime } = useFormatters();
   const { id: connectionId, otherUser, post } = connection;
@@ -37,8 +42,8 @@ const ChatCard = ({ connection }) => {
         <Pressable onPress={() => navigate('Chat', { connectionId })} style={styles.link}>
           {!isNarrowWindow && <UserAvatar user={otherUser} size={52} />}
           <View style={styles.labels}>
-            <View style={[styles.line, styles.nameLine]}>
-              <Text weight="semibold" numberOfLines={1} style={styles.name}>
+            <View style={isTimeInline && styles.line}>
+              <Text weight="semibold" numberOfLines={1} style={isTimeInline && styles.fill}>
                 {formatUserName(otherUser, t)}
               </Text>
               {!isEnded && (
@@ -82,9 +87,6 @@ const styles = StyleSheet.create({
   labels: { flex: 1, gap: 2 },
   line: { alignItems: 'center', columnGap: 6, flexDirection: 'row' },
   fill: { flex: 1 },
-  // A long Ethiopian time wraps below the name instead of truncating it.
-  nameLine: { flexWrap: 'wrap' },
-  name: { flexBasis: '55%', flexGrow: 1 },
   menu: { marginRight: -SPACING.sm },
 });
 

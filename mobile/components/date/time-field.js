@@ -34,7 +34,9 @@ const TimeField = ({ label, value, onChange }) => {
         style={[styles.tile, getFieldStyle(colors, { isFocused: isOpen })]}
       >
         <Text variant="caption">{label}</Text>
-        <Text weight="semibold">{formatTime(value)}</Text>
+        <Text weight="semibold" style={styles.time}>
+          {formatTime(value)}
+        </Text>
         <Text variant="caption" color="primaryText">
           {t(`format.timeField.clocks.${otherClock}`, {
             time: formatTime(value, { clock: otherClock }),
@@ -54,6 +56,8 @@ const TimeField = ({ label, value, onChange }) => {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  // Aligns the captions of two fields when only one time wraps.
+  time: { flexGrow: 1 },
 });
 
 export default TimeField;

@@ -38,7 +38,7 @@ const ChoiceTile = ({ role, label, hint, selected, onPress, style, ...iconProps 
           </Text>
         )}
       </View>
-      {selected && <Icon name="checkmark-circle" color="primary" style={styles.mark} />}
+      {selected && <Icon name="checkmark-circle" size={18} color="primary" style={styles.mark} />}
     </Card>
   );
 };
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   },
   labels: { alignSelf: 'stretch', gap: 2 },
   hint: { paddingHorizontal: SPACING.xs },
-  mark: { position: 'absolute', right: SPACING.xs, top: SPACING.xs },
+  mark: { position: 'absolute', right: 2, top: 2 },
 });
 
 export default ChoiceTile;

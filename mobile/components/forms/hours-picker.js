@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import FieldPair from './field-pair';
 import { RADII, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/use-formatters';
+import { useScaledWindow } from '../../hooks/use-scaled-window';
 import { useTheme } from '../../hooks/use-theme';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { toggleSelection } from '../../utils/selection';
@@ -37,12 +38,13 @@ const DayToggle = ({ day, isSelected, onPress }) => {
   );
 };
 
-// Two groups, so that a narrow screen wraps the week as 4 + 3 days instead of 6 + 1.
-const DAY_GROUPS = [WEEKDAYS.slice(0, 4), WEEKDAYS.slice(4)];
+// In a narrower window, a row has four days, because seven would be too small to press.
+const MIN_FULL_WEEK_WINDOW_WIDTH = 370;
 
 /** `value` is `{ days, start, end }`: one time range on a set of weekdays. */
 const HoursPicker = ({ value, onChange }) => {
   const { t } = useTranslation();
+  const dayWidth = useScaledWindow().width >= MIN_FULL_WEEK_WINDOW_WIDTH ? '14.28%' : '25%';
 
   const toggleDay = (day) => {
     playSelectionHaptic();
@@ -52,16 +54,13 @@ const HoursPicker = ({ value, onChange }) => {
   return (
     <>
       <View style={styles.week}>
-        {DAY_GROUPS.map((days) => (
-          <View key={days[0]} style={[styles.days, { flexGrow: days.length }]}>
-            {days.map((day) => (
-              <DayToggle
-                key={day}
-                day={day}
-                isSelected={value.days.includes(day)}
-                onPress={() => toggleDay(day)}
-              />
-            ))}
+        {WEEKDAYS.map((day) => (
+          <View key={day} style={[styles.cell, { width: dayWidth }]}>
+            <DayToggle
+              day={day}
+              isSelected={value.days.includes(day)}
+              onPress={() => toggleDay(day)}
+            />
           </View>
         ))}
       </View>
@@ -82,13 +81,12 @@ const HoursPicker = ({ value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  days: { flexDirection: 'row', gap: SPACING.xs },
+  week: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
+  cell: { padding: 2 },
   day: {
     alignItems: 'center',
     borderRadius: RADII.sm,
     borderWidth: 1,
-    flexGrow: 1,
     justifyContent: 'center',
     minWidth: 40,
   },

@@ -69,13 +69,13 @@ const ProfileStatistics = ({ profile }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.sm },
+  card: { paddingHorizontal: 2, paddingVertical: SPACING.sm },
   // A statistic that does not fit moves to the next row whole. The gaps draw the dividers.
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 1 },
   statistic: {
     alignItems: 'center',
     flexGrow: 1,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: 6,
   },
   valueRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },

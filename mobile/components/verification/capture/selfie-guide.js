@@ -12,7 +12,7 @@ import Banner from '../../ui/banner';
 import Button from '../../ui/button';
 import Screen from '../../ui/screen';
 
-const VIBRATION_PATH = 'M-25.5-9l-3 4 3 4-3 4 3 4M25.5-9l3 4-3 4 3 4-3 4';
+const VIBRATION_PATH = 'M-25.5-4l-3 4 3 4-3 4 3 4M25.5-16l3 4-3 4 3 4-3 4';
 
 const renderPosePicture = (poseName) => (
   <Svg
