@@ -114,7 +114,7 @@ test('family editor', async ({ api, openApp, capture, t }) => {
   await capture(page, 'state-refused');
 
   await page.context().setOffline(true);
-  await expect(page.getByText(t('profile.form.offline'))).toBeVisible();
+  await expect(page.getByText(t('ui.needsInternet'))).toBeVisible();
   await capture(page, 'state-offline');
 });
 

@@ -47,7 +47,7 @@ test('report and block', async ({ api, openAccount, captureState, t }) => {
   await captureState(app, 'safety.emergency.title', '07-report-filled');
 
   await app.setOffline(true);
-  await captureState(app, 'profile.form.offline', '07-report-offline');
+  await captureState(app, 'ui.needsInternet', '07-report-offline');
   await app.setOffline(false);
 
   await app.pressButton('ui.close');

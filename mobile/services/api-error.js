@@ -15,6 +15,8 @@ export class ApiError extends Error {
   }
 }
 
+export const isRefusal = (error) => error.status >= 400 && error.status < 500;
+
 export const createApiError = ({ code, message, response }) => {
   if (!response) {
     const isTimeout = code === AxiosError.ECONNABORTED;

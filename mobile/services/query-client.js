@@ -1,10 +1,10 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { isRefusal } from './api-error';
+
 const MAX_RETRY_COUNT = 2;
 const STALE_TIME_MS = 30_000;
-
-const isRefusal = (error) => error.status >= 400 && error.status < 500;
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionViewsContext } from './form-section';
 import SubmitButton from './submit-button';
+import SubmitError from './submit-error';
 import { useScrollToError } from './use-scroll-to-error';
-import { useIsOnline } from '../../hooks/use-is-online';
 import { useUnsavedChanges } from '../../hooks/use-unsaved-changes';
 import { usePlatform } from '../../platform/platform-context';
 import { setFieldErrors } from '../../utils/error-message';
 import { playErrorHaptic } from '../../utils/haptics';
-import ErrorNotice from '../system/error-notice';
 import ConfirmSheet from '../ui/confirm-sheet';
 import Screen from '../ui/screen';
 
@@ -21,7 +20,6 @@ import Screen from '../ui/screen';
 const FormScreen = ({ form, header, submitLabel, onSubmit, onSaved, ref, children }) => {
   const { t } = useTranslation();
   const { keyboard } = usePlatform();
-  const isOnline = useIsOnline();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const { sheetProps, allowLeaving } = useUnsavedChanges(isDirty);
   const { scrollRef, sectionViews, scrollToError } = useScrollToError();
@@ -56,13 +54,8 @@ const FormScreen = ({ form, header, submitLabel, onSubmit, onSaved, ref, childre
 
   const footer = (
     <>
-      {isOnline && <ErrorNotice error={submitError} />}
-      <SubmitButton
-        label={submitLabel}
-        loading={isSubmitting}
-        offlineMessage={t('profile.form.offline')}
-        onPress={submitForm}
-      />
+      <SubmitError error={submitError} />
+      <SubmitButton label={submitLabel} loading={isSubmitting} onPress={submitForm} />
     </>
   );
 

@@ -5,7 +5,7 @@ import Button from '../ui/button';
 import Text from '../ui/text';
 
 /** A footer's button that sends a request. Offline it is disabled, below the reason. */
-const SubmitButton = ({ offlineMessage, disabled, ...buttonProps }) => {
+const SubmitButton = ({ disabled, ...buttonProps }) => {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
@@ -13,7 +13,7 @@ const SubmitButton = ({ offlineMessage, disabled, ...buttonProps }) => {
     <>
       {!isOnline && (
         <Text variant="secondary" align="center">
-          {offlineMessage ?? t('ui.needsInternet')}
+          {t('ui.needsInternet')}
         </Text>
       )}
       <Button disabled={disabled || !isOnline} {...buttonProps} />

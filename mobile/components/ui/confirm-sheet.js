@@ -70,7 +70,7 @@ const ConfirmSheet = ({
       </View>
       {children}
       {isNetworkMissing && (
-        <Banner tone="neutral" icon="cloud-offline" message={t('ui.needsInternet')} />
+        <Banner tone="warning" icon="cloud-offline" message={t('ui.needsInternet')} />
       )}
       {error && !isNetworkMissing && <Banner tone="danger" message={getErrorMessage(error, t)} />}
     </Sheet>

@@ -2,17 +2,19 @@ import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 
 import AuthHeading from '../../components/auth/auth-heading';
+import CodeField from '../../components/auth/code-field';
 import ResendCode from '../../components/auth/resend-code';
 import SubmitButton from '../../components/forms/submit-button';
 import Banner from '../../components/ui/banner';
-import CodeInput, { CODE_LENGTH } from '../../components/ui/code-input';
+import { CODE_LENGTH } from '../../components/ui/code-input';
 import Header from '../../components/ui/header';
 import Screen from '../../components/ui/screen';
 import Text from '../../components/ui/text';
 import TextLink from '../../components/ui/text-link';
 import WrappingRow from '../../components/ui/wrapping-row';
 import { useVerifyCode } from '../../hooks/use-auth';
-import { getErrorMessage } from '../../utils/error-message';
+import { useIsKeyboardOpen } from '../../hooks/use-is-keyboard-open';
+import { useIsShortWindow } from '../../hooks/use-is-short-window';
 import { playErrorHaptic } from '../../utils/haptics';
 import { formatPhoneNumber } from '../../utils/phone-number';
 
@@ -39,6 +41,9 @@ const CodeScreen = ({ navigation, route }) => {
   const { phone, resendAt } = route.params;
   const { t } = useTranslation();
   const [code, setCode] = useState('');
+  // In a short window, the keyboard scrolls the heading out of view.
+  const isShortWindow = useIsShortWindow();
+  const isHeadingHidden = useIsKeyboardOpen() && isShortWindow;
   const verifyCode = useVerifyCode();
 
   const changeCode = (nextCode) => {
@@ -63,7 +68,7 @@ const CodeScreen = ({ navigation, route }) => {
     <Screen
       scrollable
       background="surface"
-      header={<Header onBack={navigation.goBack} />}
+      header={<Header title={isHeadingHidden && t('auth.code.label')} onBack={navigation.goBack} />}
       footer={
         <SubmitButton
           label={t('common.continue')}
@@ -76,10 +81,9 @@ const CodeScreen = ({ navigation, route }) => {
       <AuthHeading icon="chatbox-ellipses" title={t('auth.code.title')}>
         <CodeDestination phone={phone} onChange={() => navigation.goBack()} />
       </AuthHeading>
-      <CodeInput
-        label={t('auth.code.label')}
+      <CodeField
         value={code}
-        error={verifyCode.error && getErrorMessage(verifyCode.error, t)}
+        error={verifyCode.error}
         autoFocus
         onChangeText={changeCode}
         onComplete={submitCode}

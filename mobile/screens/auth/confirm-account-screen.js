@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import AuthHeading from '../../components/auth/auth-heading';
 import SubmitButton from '../../components/forms/submit-button';
-import ErrorNotice from '../../components/system/error-notice';
+import SubmitError from '../../components/forms/submit-error';
 import Button from '../../components/ui/button';
 import ConfirmSheet from '../../components/ui/confirm-sheet';
 import Header from '../../components/ui/header';
@@ -45,7 +45,7 @@ const ConfirmAccountScreen = ({ navigation, route }) => {
         message={t('auth.confirmAccount.message')}
       />
       <IdNumberField control={control} />
-      <ErrorNotice error={confirmAccount.error} />
+      <SubmitError error={confirmAccount.error} />
       <Button
         variant="secondary"
         label={t('auth.detachAccount.action')}

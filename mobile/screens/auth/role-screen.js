@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AuthHeading from '../../components/auth/auth-heading';
 import RoleCard from '../../components/auth/role-card';
 import SubmitButton from '../../components/forms/submit-button';
-import ErrorNotice from '../../components/system/error-notice';
+import SubmitError from '../../components/forms/submit-error';
 import Header from '../../components/ui/header';
 import IconTile from '../../components/ui/icon-tile';
 import Screen from '../../components/ui/screen';
@@ -45,7 +45,7 @@ const RoleScreen = () => {
       header={<Header onBack={returnToSignIn} />}
       footer={
         <>
-          <ErrorNotice error={createUser.error} />
+          <SubmitError error={createUser.error} />
           <SubmitButton
             label={selectedRole ? t(`auth.role.${selectedRole}.submit`) : t('common.continue')}
             disabled={!selectedRole}

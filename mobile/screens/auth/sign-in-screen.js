@@ -6,7 +6,7 @@ import AuthHeading from '../../components/auth/auth-heading';
 import PhoneField from '../../components/auth/phone-field';
 import SignInHeader from '../../components/auth/sign-in-header';
 import SubmitButton from '../../components/forms/submit-button';
-import ErrorNotice from '../../components/system/error-notice';
+import SubmitError from '../../components/forms/submit-error';
 import Banner from '../../components/ui/banner';
 import Button from '../../components/ui/button';
 import Screen from '../../components/ui/screen';
@@ -49,7 +49,7 @@ const SignInScreen = ({ navigation }) => {
         name="phone"
         onSubmit={requestCode.isPending ? undefined : submitPhone}
       />
-      <ErrorNotice error={requestCode.error} />
+      <SubmitError error={requestCode.error} />
       {retryAt && (
         <Button
           variant="secondary"

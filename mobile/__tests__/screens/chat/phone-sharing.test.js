@@ -54,8 +54,8 @@ const sharePhone = async (user) => {
 
 it.each([
   ['Phone numbers are hidden', {}],
-  ['Waiting for Hanna T.', { hasSharedPhone: true }],
-  ['Hanna T. is ready to share', { otherHasSharedPhone: true }],
+  ['Waiting for a number from Hanna T.', { hasSharedPhone: true }],
+  ['Hanna T. is ready to share numbers', { otherHasSharedPhone: true }],
   ['Numbers are hidden again', createSharedConnection({ state: 'ended' })],
 ])('shows the state "%s"', async (expectedTitle, fields) => {
   await renderChat({ connection: createConnection(fields) });

@@ -187,7 +187,7 @@ describe('ProfileEditScreen with a saved profile', () => {
     await renderEditor({ isOnline: false });
 
     expect(getButton('Save')).toBeDisabled();
-    expect(screen.getByText('You need internet to save.')).toBeOnTheScreen();
+    expect(screen.getByText('You need internet for this.')).toBeOnTheScreen();
   });
 
   it('asks before discarding a change', async () => {

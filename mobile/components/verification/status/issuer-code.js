@@ -6,14 +6,14 @@ import { SPACING } from '../../../constants/theme';
 import { useIsOnline } from '../../../hooks/use-is-online';
 import { useIsShortWindow } from '../../../hooks/use-is-short-window';
 import { useIssuerCode } from '../../../hooks/use-issuer-code';
-import { getErrorMessage } from '../../../utils/error-message';
 import AuthHeading from '../../auth/auth-heading';
+import CodeField from '../../auth/code-field';
 import ResendButton from '../../auth/resend-button';
 import Illustration from '../../illustrations/illustration';
 import ErrorNotice from '../../system/error-notice';
 import Banner from '../../ui/banner';
 import Button from '../../ui/button';
-import CodeInput, { CODE_LENGTH } from '../../ui/code-input';
+import { CODE_LENGTH } from '../../ui/code-input';
 import Text from '../../ui/text';
 import IdNumberField from '../id-number-field';
 import OutageNotice from '../outage-notice';
@@ -61,10 +61,9 @@ const IssuerCode = ({ status, idNumber, onStartAttempt }) => {
           <Text variant="label">{t('auth.code.label')}</Text>
         </>
       )}
-      <CodeInput
-        label={t('auth.code.label')}
+      <CodeField
         value={code}
-        error={confirmation.error && getErrorMessage(confirmation.error, t)}
+        error={confirmation.error}
         autoFocus={!needsIdNumber}
         onChangeText={changeCode}
         onComplete={isOnline ? confirmCode : undefined}
