@@ -6,6 +6,7 @@ import { formatUserName } from '../../utils/user-name';
 import PendingRequest from '../connections/pending-request';
 import ReviewButton from '../connections/review-button';
 import Banner from '../ui/banner';
+import FontScaleLimit from '../ui/font-scale-limit';
 
 const ChatFooter = ({ connection }) => {
   const { t } = useTranslation();
@@ -17,14 +18,14 @@ const ChatFooter = ({ connection }) => {
   }
 
   return (
-    <>
+    <FontScaleLimit>
       <Banner
         tone="neutral"
         icon="lock-closed"
         message={t(`chat.closed.${getClosedChatReason(connection)}`)}
       />
       <ReviewButton connection={connection} />
-    </>
+    </FontScaleLimit>
   );
 };
 

@@ -25,6 +25,7 @@ const ChatHeader = ({ connection, onBack }) => {
           <ProfileLink
             connection={connection}
             avatarSize={40}
+            // Without a badge, the name can use the badge's line.
             nameProps={{ numberOfLines: connection.otherUser.isVerified ? 1 : 2 }}
             style={styles.profile}
           >

@@ -39,7 +39,7 @@ const Chip = ({
       {service && (
         <ServiceIcon service={service} size={18} color={selected ? foreground : undefined} />
       )}
-      <Text variant="label" weight="medium" color={foreground} style={styles.label}>
+      <Text variant="label" weight="medium" color={foreground} align="center" style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={foreground} />}
