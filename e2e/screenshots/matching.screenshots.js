@@ -116,7 +116,8 @@ test("a helper's Home", async ({ api, runSql, openApp, capture, t }) => {
   await capture(page, 'helper-04-loading');
 
   await page.route('**/posts?*', (route) => route.abort());
-  await pressButton(page, t('services.childcare'));
+  // A click would first scroll the row, and react-native-web ignores a press during a scroll.
+  await page.getByRole('button', { name: t('services.childcare'), exact: true }).press('Enter');
   await expect(page.getByText(t('ui.error.title'))).toBeVisible();
   await capture(page, 'helper-05-error');
 
