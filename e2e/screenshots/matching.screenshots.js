@@ -116,8 +116,7 @@ test("a helper's Home", async ({ api, runSql, openApp, capture, t }) => {
   await capture(page, 'helper-04-loading');
 
   await page.route('**/posts?*', (route) => route.abort());
-  // A click would first scroll the row, and react-native-web ignores a press during a scroll.
-  await page.getByRole('button', { name: t('services.childcare'), exact: true }).press('Enter');
+  await pressButton(page, t('services.childcare'));
   await expect(page.getByText(t('ui.error.title'))).toBeVisible();
   await capture(page, 'helper-05-error');
 

@@ -47,6 +47,8 @@ export const test = baseTest.extend({
         expect.soft(await findLayoutFaults(page), description).toEqual([]);
       }
       await emulatePhone(page, PHONES[phoneSize]);
+      // The new insets move the layout, which would make the test's next click miss.
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
     });
   },
 
